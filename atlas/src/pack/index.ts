@@ -1,0 +1,5 @@
+export * from './container';
+export * from './features';
+export * from './mapPack';
+export * from './roads';
+export * from './strings';

@@ -1,0 +1,29 @@
+// Beijing keeps UTC+8 all year, so a fixed offset is exact and ignores the device's own zone.
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+const OFFSET_MS = 8 * HOUR_MS;
+
+const wallClock = (atMs: number): string => new Date(atMs + OFFSET_MS).toISOString();
+
+/** `2027-01-06` */
+export const beijingDate = (atMs: number): string => wallClock(atMs).slice(0, 10);
+
+/** `07:30` */
+export const beijingClock = (atMs: number): string => wallClock(atMs).slice(11, 16);
+
+/** `2027-01-06T07:30:00+08:00` */
+export const beijingIso = (atMs: number): string => `${wallClock(atMs).slice(0, 19)}+08:00`;
+
+/** The midnight in Beijing at or before an instant. */
+export const startOfDay = (atMs: number): number => Math.floor((atMs + OFFSET_MS) / DAY_MS) * DAY_MS - OFFSET_MS;
+
+export const minutesOf = (clock: string): number => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
+
+export const beijingInstant = (date: string, clock = '00:00'): number =>
+  Date.parse(date) - OFFSET_MS + minutesOf(clock) * MINUTE_MS;
+
+export const addDays = (date: string, days: number): string => beijingDate(beijingInstant(date) + days * DAY_MS);
+
+/** 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (date: string): number => new Date(date).getUTCDay() || 7;

@@ -1,0 +1,22 @@
+import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildIfStale, ROOT } from './cached';
+import { APP_DIR, runExpo } from './expo';
+
+const INPUTS = ['core/src', 'app/src', 'app/assets', 'app/index.ts', 'app/app.config.ts', 'app/package.json'];
+
+export function buildWeb(): Promise<void> {
+  const webDir = process.env.BJNAV_WEB_DIR ?? join(ROOT, 'dist/web');
+  return buildIfStale(webDir, INPUTS, async () => {
+    console.error('Building the web app. The first time takes a minute or two.');
+    mkdirSync(join(APP_DIR, '.expo'), { recursive: true });
+    const staging = mkdtempSync(join(APP_DIR, '.expo/web-'));
+    try {
+      await runExpo(['export', '--platform', 'web', '--output-dir', staging]);
+      rmSync(join(webDir, '_expo'), { recursive: true, force: true });
+      cpSync(staging, webDir, { recursive: true });
+    } finally {
+      rmSync(staging, { recursive: true, force: true });
+    }
+  });
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,atlas,server,scripts}/**/*.test.ts'],
+    setupFiles: ['scripts/test/seedProperties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
