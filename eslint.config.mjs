@@ -47,7 +47,7 @@ export default defineConfig(
     files: ['core/**/*.ts'],
     ignores: TESTS,
     rules: forbid(workspaces('app', 'server', 'atlas'), {
-      regex: '^(?!\\.|zod$)',
+      regex: '^(?!\\.|zod$|unicode-segmenter)',
       message: 'core has no I/O, no React and no Node APIs.',
     }),
   },
