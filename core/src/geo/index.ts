@@ -1,3 +1,4 @@
 export * from './line';
 export * from './point';
+export * from './readLatLng';
 export * from './series';

@@ -1,0 +1,5 @@
+export * from './hours';
+export * from './measures';
+export * from './moments';
+export * from './statement';
+export * from './verdict';

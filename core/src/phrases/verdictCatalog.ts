@@ -1,0 +1,131 @@
+import type { CloseCall, Doubt, Language } from '../rules';
+
+/** What a verdict's label names, from the gravest down. */
+export type Standing = 'restricted' | 'unknown' | 'closeCall' | 'caveat' | 'partial' | 'clear';
+
+/** The words of a verdict. Clauses start in lower case and carry no full stop, so they join into one sentence. */
+export interface VerdictCatalog {
+  labels: Record<Standing, string>;
+  simulatedLabel(label: string | null): string;
+  simulation: Record<'map' | 'permit', string>;
+  clear: string;
+  noKnownBan: string;
+  but: string;
+  restricted(rules: string[]): string;
+  rule(title: string, details: string[]): string;
+  during(from: string | null, until: string | null): string;
+  unknown(reasons: string[]): string;
+  doubts: Record<Doubt, string>;
+  caveat(title: string): string;
+  unnamedCaveat: string;
+  points(count: number): string;
+  beyondMap: Record<'startM' | 'endM', (distance: string) => string>;
+  onlyAsEstimated: string;
+  /** Whole sentences. */
+  closeCall: Record<CloseCall['kind'], (boundary: string, deadline: string, spareMinutes: number) => string>;
+  unnamedBoundary: string;
+  clauseBreak: string;
+  fullStop: string;
+}
+
+const zhMinutes = (count: number): string => (count < 1 ? '不到 1 分钟' : `约 ${count} 分钟`);
+
+const zh: VerdictCatalog = {
+  labels: {
+    restricted: '受限行',
+    unknown: '无法确定',
+    closeCall: '注意时间',
+    caveat: '留意标志',
+    partial: '部分未核查',
+    clear: '不限行',
+  },
+  simulatedLabel: (label) => (label ? `模拟：${label}` : '模拟结果'),
+  simulation: { map: '在示例地图的模拟中，', permit: '在使用非真实进京证的模拟中，' },
+  clear: '按此时间出发，本车全程不限行',
+  noKnownBan: '未发现违反已知规定',
+  but: '，但',
+  restricted: (rules) =>
+    rules.length === 0 ? '此路线违反限行规定' : `此路线违反 ${rules.length} 项规定：${rules.join('；')}`,
+  rule: (title, details) => `${title}（${details.join('，')}）`,
+  during: (from, until) => (from ? `约 ${from} 起受限` : '出发即受限') + (until ? `，至 ${until}` : ''),
+  unknown: (reasons) => `无法确定是否限行${reasons.length > 0 ? `，因为${reasons.join('，且')}` : ''}`,
+  doubts: {
+    noVehicle: '尚未选择车辆',
+    truck: '货车另有许多限制未收录',
+    unreadableRule: '当前版本无法识别部分限行规定',
+    calendar: '缺少当天的尾号轮换或节假日安排（可能尚未公布）',
+    missingZone: '地图缺少相关限行区域的范围',
+  },
+  caveat: (title) => title,
+  unnamedCaveat: '沿途可能另有限制',
+  points: (count) => `沿途有 ${count} 处适用于本车的限行点`,
+  beyondMap: {
+    startM: (distance) => `起点一侧约 ${distance}在地图之外，未作核查`,
+    endM: (distance) => `终点一侧约 ${distance}在地图之外，未作核查`,
+  },
+  onlyAsEstimated: '前提是实际用时与预计相符',
+  closeCall: {
+    leaveBy: (boundary, deadline, spare) => `请在 ${deadline} 前驶出${boundary}范围，余量${zhMinutes(spare)}。`,
+    enterAfter: (boundary, deadline, spare) => `请勿在 ${deadline} 前驶入${boundary}范围，余量${zhMinutes(spare)}。`,
+  },
+  unnamedBoundary: '限行',
+  clauseBreak: '；',
+  fullStop: '。',
+};
+
+const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const enMinutes = (count: number): string => (count < 1 ? 'less than a minute' : counted(count, 'minute'));
+
+const en: VerdictCatalog = {
+  labels: {
+    restricted: 'Restricted',
+    unknown: 'Not known',
+    closeCall: 'Close call',
+    caveat: 'Check the signs',
+    partial: 'Partly checked',
+    clear: 'Clear',
+  },
+  simulatedLabel: (label) => (label ? `${label} (simulation)` : 'Simulation'),
+  simulation: {
+    map: 'in this simulation on the sample map, ',
+    permit: 'in this simulation with a permit that is not real, ',
+  },
+  clear: 'this route is clear for this car at this departure time',
+  noKnownBan: 'no known rule is broken',
+  but: ', but ',
+  restricted: (rules) =>
+    rules.length === 0
+      ? 'this route breaks a rule'
+      : `this route breaks ${counted(rules.length, 'rule')}: ${rules.join('; ')}`,
+  rule: (title, details) => `${title} (${details.join(', ')})`,
+  during: (from, until) => `from ${from ? `about ${from}` : 'the start'}${until ? ` until ${until}` : ''}`,
+  unknown: (reasons) =>
+    `it is not known whether this trip is allowed${reasons.length > 0 ? `, because ${reasons.join(' and ')}` : ''}`,
+  doubts: {
+    noVehicle: 'no car is chosen',
+    truck: 'trucks have many further limits that are not checked',
+    unreadableRule: 'this version cannot read one of the rules',
+    calendar: 'the tail-number rotation or holidays for that date are missing or not published yet',
+    missingZone: 'the map lacks a zone that the rules need',
+  },
+  // Only these openings lose their capital, since any other first word may be a place's name.
+  caveat: (title) => title.replace(/^(The|Some|An?) /, (opening) => opening.toLowerCase()),
+  unnamedCaveat: 'a further limit may apply on the way',
+  points: (count) => `the route passes ${counted(count, 'restriction point')} for this car`,
+  beyondMap: {
+    startM: (distance) => `the first ${distance}, beyond the map, is left out`,
+    endM: (distance) => `the last ${distance}, beyond the map, is left out`,
+  },
+  onlyAsEstimated: 'only if the estimated times hold',
+  closeCall: {
+    leaveBy: (boundary, deadline, spare) =>
+      `Be outside ${boundary} by ${deadline}; you have ${enMinutes(spare)} to spare.`,
+    enterAfter: (boundary, deadline, spare) =>
+      `Stay outside ${boundary} until ${deadline}; you are due there ${enMinutes(spare)} later.`,
+  },
+  unnamedBoundary: 'the restricted zone',
+  clauseBreak: '; ',
+  fullStop: '. ',
+};
+
+export const VERDICT_CATALOGS: Record<Language, VerdictCatalog> = { zh, en };
