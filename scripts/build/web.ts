@@ -1,9 +1,21 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { buildIfStale, ROOT } from './cached';
 import { APP_DIR, runExpo } from './expo';
 
-const INPUTS = ['core/src', 'app/src', 'app/assets', 'app/index.ts', 'app/app.config.ts', 'app/package.json'];
+const INPUTS = [
+  'core/src',
+  'app/src',
+  'app/assets',
+  'app/locales',
+  'app/index.ts',
+  'app/app.config.ts',
+  'package-lock.json',
+];
+
+/** The browser loads the map's worker by address, so the bundler never sees it. */
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
 export function buildWeb(): Promise<void> {
   const webDir = process.env.BJNAV_WEB_DIR ?? join(ROOT, 'dist/web');
@@ -13,6 +25,7 @@ export function buildWeb(): Promise<void> {
     const staging = mkdtempSync(join(APP_DIR, '.expo/web-'));
     try {
       await runExpo(['export', '--platform', 'web', '--output-dir', staging]);
+      cpSync(fileURLToPath(import.meta.resolve(`maplibre-gl/dist/${MAP_WORKER}`)), join(staging, MAP_WORKER));
       rmSync(join(webDir, '_expo'), { recursive: true, force: true });
       cpSync(staging, webDir, { recursive: true });
     } finally {
