@@ -3,3 +3,4 @@ export * from './measures';
 export * from './moments';
 export * from './statement';
 export * from './verdict';
+export { brokenRules, type JudgedRoute } from './verdictClauses';

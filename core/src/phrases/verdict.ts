@@ -2,8 +2,6 @@ import type { Language } from '../rules';
 import { type Standing, VERDICT_CATALOGS } from './verdictCatalog';
 import { beyondMapClauses, brokenRules, caveatClauses, deadlineSentence, type JudgedRoute } from './verdictClauses';
 
-export type { JudgedRoute };
-
 export type VerdictTone = 'clear' | 'caution' | 'restricted';
 
 export interface VerdictWords {
@@ -27,8 +25,13 @@ function finding(route: JudgedRoute, standing: Standing, lang: Language, nowMs: 
   const withReservations = (...clauses: string[]): string =>
     [...clauses, ...caveatClauses(route, lang), ...beyondMapClauses(route, lang)].join(words.clauseBreak);
   switch (standing) {
-    case 'restricted':
-      return withReservations(words.restricted(brokenRules(route, lang, nowMs)), ...doubts);
+    case 'restricted': {
+      const rules = brokenRules(route, lang, nowMs);
+      return withReservations(
+        rules.length > 0 ? words.restricted(rules[0], rules.length) : words.unnamedRule,
+        ...doubts,
+      );
+    }
     case 'unknown':
       return withReservations(words.unknown(doubts));
     case 'closeCall':

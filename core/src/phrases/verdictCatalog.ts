@@ -11,7 +11,9 @@ export interface VerdictCatalog {
   clear: string;
   noKnownBan: string;
   but: string;
-  restricted(rules: string[]): string;
+  /** Names the first rule and counts the rest, to stay short enough for a glance. */
+  restricted(first: string, count: number): string;
+  unnamedRule: string;
   rule(title: string, details: string[]): string;
   during(from: string | null, until: string | null): string;
   unknown(reasons: string[]): string;
@@ -44,8 +46,8 @@ const zh: VerdictCatalog = {
   clear: '按此时间出发，本车全程不限行',
   noKnownBan: '未发现违反已知规定',
   but: '，但',
-  restricted: (rules) =>
-    rules.length === 0 ? '此路线违反限行规定' : `此路线违反 ${rules.length} 项规定：${rules.join('；')}`,
+  restricted: (first, count) => `此路线违反 ${count} 项规定：${first}${count > 1 ? '等' : ''}`,
+  unnamedRule: '此路线违反限行规定',
   rule: (title, details) => `${title}（${details.join('，')}）`,
   during: (from, until) => (from ? `约 ${from} 起受限` : '出发即受限') + (until ? `，至 ${until}` : ''),
   unknown: (reasons) => `无法确定是否限行${reasons.length > 0 ? `，因为${reasons.join('，且')}` : ''}`,
@@ -93,10 +95,9 @@ const en: VerdictCatalog = {
   clear: 'this route is clear for this car at this departure time',
   noKnownBan: 'no known rule is broken',
   but: ', but ',
-  restricted: (rules) =>
-    rules.length === 0
-      ? 'this route breaks a rule'
-      : `this route breaks ${counted(rules.length, 'rule')}: ${rules.join('; ')}`,
+  restricted: (first, count) =>
+    `this route breaks ${counted(count, 'rule')}: ${first}${count > 1 ? ` and ${count - 1} more` : ''}`,
+  unnamedRule: 'this route breaks a rule',
   rule: (title, details) => `${title} (${details.join(', ')})`,
   during: (from, until) => `from ${from ? `about ${from}` : 'the start'}${until ? ` until ${until}` : ''}`,
   unknown: (reasons) =>
