@@ -8,3 +8,7 @@ export interface Fix extends LatLng {
   speed: number | null;
   heading: number | null;
 }
+
+const USUAL_ACCURACY_M = 15;
+
+export const accuracyOf = (fix: Fix): number => fix.accuracyM ?? USUAL_ACCURACY_M;

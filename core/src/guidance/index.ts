@@ -1,1 +1,10 @@
-export * from './fix';
+export { type Course, type GuidedRoute, prepareCourse } from './course';
+export type { Fix } from './fix';
+export * from './guide';
+export { MANDARIN } from './mandarin';
+export { isCertainBan } from './outlook';
+export type { Carriageway } from './parallelRoads';
+export * from './replay';
+export * from './simulatedCar';
+export type { Guidance, GuidanceEvent, GuidancePhase, Prompt } from './state';
+export * from './view';

@@ -1,0 +1,37 @@
+import { clamp } from '../geo';
+import { type Course, spanAt } from './course';
+import { accuracyOf, type Fix } from './fix';
+import type { Guidance } from './state';
+
+const WEAK_AFTER_MS = 3000;
+/** Under a flyover or between towers. Any longer, and the car may as well be waiting at a light. */
+const COAST_S = 15;
+/** The signal fades in the cutting before a tunnel's mouth. */
+const MOUTH_M = 100;
+const TUNNEL_SPEED = 5;
+const TOP_SPEED = 35;
+/** An estimate stops short of the end, since only a fix can tell an arrival. */
+const SHORT_OF_END_M = 50;
+const WORST_ACCURACY_M = 80;
+const WORST_TUNNEL_ACCURACY_M = 30;
+
+/** With no sky a phone falls back on masts and Wi-Fi, whose positions are worse than the estimate. */
+export function isTooVague({ route }: Course, { phase, traveledM }: Guidance, fix: Fix): boolean {
+  const underground = phase === 'following' && spanAt(route.tunnels, traveledM) !== null;
+  return accuracyOf(fix) > (underground ? WORST_TUNNEL_ACCURACY_M : WORST_ACCURACY_M);
+}
+
+/** With no fix to believe, the car goes on at its last speed: through a mapped tunnel, and briefly anywhere else. */
+export function estimate({ route }: Course, state: Guidance): Guidance {
+  const { motion } = state.track;
+  if (!motion || state.atMs - motion.fix.atMs < WEAK_AFTER_MS) return state;
+  if (!state.match || state.since.wrongWay !== undefined) return { ...state, signal: 'lost' };
+
+  const { confirmedM } = state;
+  const tunnel = spanAt(route.tunnels, confirmedM, Math.min(MOUTH_M, motion.speed * COAST_S));
+  const speed = clamp(motion.speed, tunnel ? TUNNEL_SPEED : 0, TOP_SPEED);
+  const limitM = Math.min((tunnel?.toM ?? confirmedM) + speed * COAST_S, route.distanceM - SHORT_OF_END_M);
+  const reachedM = confirmedM + (speed * (state.atMs - motion.fix.atMs)) / 1000;
+  const traveledM = Math.max(confirmedM, Math.min(reachedM, limitM));
+  return { ...state, traveledM, signal: reachedM < limitM ? 'estimated' : 'lost' };
+}

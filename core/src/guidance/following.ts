@@ -1,0 +1,62 @@
+// A believed fix while the car is on the route: it moves the car along, or shows that the car has left or arrived.
+import { hasReachedEnd, isOnPinsGrounds, isParkedAtPin } from './arrival';
+import type { Course } from './course';
+import { accuracyOf } from './fix';
+import { type Match, matchesNear, OFF_ROUTE_M, reachableMatch } from './matching';
+import { roadBeside } from './parallelRoads';
+import { hasLasted, timeSigns } from './signs';
+import type { Guidance, GuidanceStep, OffRouteCause } from './state';
+import { type Motion, STOPPED_SPEED } from './track';
+
+export const REVERSED_SKEW = 145;
+/** A standing car's position wanders by this much, which is not progress. */
+export const DRIFT_M = 30;
+
+const ALONG_SKEW = 20;
+const ON_ROAD_M = 20;
+const BACKTRACK_M = 25;
+const CAUSES: readonly OffRouteCause[] = ['away', 'wrongWay', 'beside', 'elsewhere'];
+
+function progressTo(confirmedM: number, { alongM }: Match, { speed }: Motion): number {
+  const slackM = speed < STOPPED_SPEED ? DRIFT_M : 0;
+  return alongM > confirmedM + slackM ? alongM : confirmedM;
+}
+
+/** A heading worked out from wandering positions can point backwards, so it needs more ground lost to count. */
+const backtrackNeededM = ({ fix }: Motion): number =>
+  fix.heading === null ? OFF_ROUTE_M + 2 * accuracyOf(fix) : BACKTRACK_M;
+
+export function follow(course: Course, state: Guidance, motion: Motion): GuidanceStep {
+  const { atMs } = motion.fix;
+  const matches = matchesNear(course, motion);
+  // Through a tunnel's bends the car went further than the straight line between two fixes.
+  const adriftM = Math.max(state.adriftM + motion.movedM, state.traveledM - state.confirmedM);
+  const match = reachableMatch(matches, motion, state.anchorM, adriftM);
+  const reversed = match !== null && match.skew >= REVERSED_SKEW;
+  const road = match && roadBeside(course, match, motion.fix);
+  const confirmedM = match && !reversed ? progressTo(state.confirmedM, match, motion) : state.confirmedM;
+  const seen = {
+    away: matches.length === 0,
+    elsewhere:
+      !match && matches.some(({ gapM, skew }) => gapM <= ON_ROAD_M && Math.min(skew, 180 - skew) <= ALONG_SKEW),
+    wrongWay: reversed,
+    beside: road !== null && motion.speed >= STOPPED_SPEED,
+    atPin: isParkedAtPin(course, motion),
+  };
+  const since = timeSigns(state.since, seen, atMs);
+  const anchor = match ? { anchorM: match.alongM, adriftM: 0 } : { adriftM };
+  const moved = { ...state, ...anchor, match, since, confirmedM, traveledM: confirmedM };
+
+  const backtracked = confirmedM - moved.anchorM >= backtrackNeededM(motion);
+  const cause = CAUSES.find((sign) => hasLasted(since, sign, atMs) && (sign !== 'wrongWay' || backtracked));
+  const arrived =
+    hasReachedEnd(course, confirmedM, motion) ||
+    hasLasted(since, 'atPin', atMs) ||
+    (cause === 'away' && isOnPinsGrounds(course, motion));
+  if (arrived) return { state: { ...moved, phase: 'arrived' }, events: [] };
+  if (!cause) return { state: moved, events: [] };
+  return {
+    state: { ...moved, phase: 'offRoute', match: null, since: {} },
+    events: [{ type: 'offRoute', cause, ...(road && { road }) }],
+  };
+}

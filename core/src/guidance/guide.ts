@@ -1,0 +1,79 @@
+import { type Course, nextManeuverIndex } from './course';
+import { estimate, isTooVague } from './estimating';
+import type { Fix } from './fix';
+import { follow } from './following';
+import { approach, rejoin } from './joining';
+import { MANDARIN } from './mandarin';
+import { judgeAgain, plannedOutlook } from './outlook';
+import type { Guidance, GuidanceEvent, GuidanceStep } from './state';
+import { NO_TRACK, observe, type Track } from './track';
+import { openingVoice, speak } from './voice';
+
+/** Send a tick about every second in which there is no fix. */
+export type GuidanceInput = { type: 'fix'; fix: Fix } | { type: 'tick'; atMs: number };
+
+export type Opening = 'start' | 'resume' | 'reroute';
+
+const LOCATE = { approaching: approach, following: follow, offRoute: rejoin };
+
+/** After a reroute, pass the old guidance's `track`, so that what is known of the car's motion carries over. */
+export function startGuidance(
+  course: Course,
+  atMs: number,
+  opening: Opening = 'start',
+  track: Track = NO_TRACK,
+): Guidance {
+  return {
+    // A resumed trip may be anywhere along its route, or off it.
+    phase: opening === 'resume' ? 'offRoute' : 'approaching',
+    atMs,
+    track,
+    traveledM: 0,
+    confirmedM: 0,
+    signal: track.motion ? 'good' : 'lost',
+    match: null,
+    anchorM: 0,
+    adriftM: 0,
+    closestM: Infinity,
+    since: {},
+    outlook: plannedOutlook(course),
+    voice: openingVoice(MANDARIN[opening]),
+  };
+}
+
+const progress = (course: Course, { traveledM, signal }: Guidance): GuidanceEvent => ({
+  type: 'progress',
+  traveledM,
+  remainingM: course.route.distanceM - traveledM,
+  nextManeuverIndex: nextManeuverIndex(course, traveledM),
+  estimated: signal !== 'good',
+});
+
+function takeTick(course: Course, state: Guidance): GuidanceStep {
+  const estimated = estimate(course, state);
+  return { state: estimated, events: estimated.traveledM === state.traveledM ? [] : [progress(course, estimated)] };
+}
+
+function takeFix(course: Course, state: Guidance, fix: Fix, phase: keyof typeof LOCATE): GuidanceStep {
+  const latest = state.track.doubted.at(-1) ?? state.track.motion?.fix;
+  if ((latest && fix.atMs <= latest.atMs) || isTooVague(course, state, fix)) return takeTick(course, state);
+  const track = observe(state.track, fix);
+  if (track.motion?.fix !== fix) return takeTick(course, { ...state, track });
+
+  const located = LOCATE[phase](course, { ...state, track, signal: 'good' }, track.motion);
+  const events = [progress(course, located.state), ...located.events];
+  if (phase !== 'offRoute' || located.state.phase !== 'following') return { state: located.state, events };
+  const voice = openingVoice(state.voice.opening ?? MANDARIN.rejoined, state.voice.said);
+  return { state: { ...located.state, voice }, events };
+}
+
+/** The whole of guidance. It is pure: time comes from the input, and acting on the events is up to the caller. */
+export function guide(course: Course, before: Guidance, input: GuidanceInput): GuidanceStep {
+  if (before.phase === 'arrived') return { state: before, events: [] };
+  const now = { ...before, atMs: Math.max(before.atMs, input.type === 'fix' ? input.fix.atMs : input.atMs) };
+  const moved = input.type === 'fix' ? takeFix(course, now, input.fix, before.phase) : takeTick(course, now);
+  const judged = moved.state.phase === 'following' ? judgeAgain(course, moved.state) : { ...moved, events: [] };
+  const { state, events: prompts } = speak(course, judged.state);
+  const events = [...moved.events, ...judged.events, ...prompts];
+  return { state, events: state.phase === 'arrived' ? [...events, { type: 'arrived' }] : events };
+}

@@ -1,0 +1,54 @@
+import { headingAt, project, type Projection, turnAngle } from '../geo';
+import type { Course } from './course';
+import { accuracyOf } from './fix';
+import { stepsNear } from './stepGrid';
+import type { Motion } from './track';
+
+export const OFF_ROUTE_M = 50;
+
+const WINDOW_M = 40;
+const WINDOW_ACCURACIES = 3;
+const BEND_ALLOWANCE = 1.5;
+const JUMP_WEIGHT = 0.3;
+const REVERSED_COST_M = 60;
+
+/** A place on the route where the car might be. */
+export interface Match extends Projection {
+  roadHeading: number;
+  /** Degrees between the car's heading and the road's, 0 to 180. It is 0 while the car's is unknown. */
+  skew: number;
+}
+
+/** The nearest place on each step that passes within `OFF_ROUTE_M` of the car, or within the fix's own error. */
+export function matchesNear({ line, grid }: Course, { fix, heading }: Motion): Match[] {
+  const reachM = Math.max(OFF_ROUTE_M, accuracyOf(fix));
+  const matches: Match[] = [];
+  for (const step of stepsNear(grid, fix)) {
+    const middleM = (line.alongM[step] + line.alongM[step + 1]) / 2;
+    const { alongM, gapM } = project(line, fix, middleM, middleM);
+    if (gapM > reachM) continue;
+    const roadHeading = headingAt(line, middleM);
+    const skew = heading === null ? 0 : Math.abs(turnAngle(roadHeading, heading));
+    matches.push({ alongM, gapM, roadHeading, skew });
+  }
+  return matches;
+}
+
+/** Weighs nearness, heading and continuity, all in metres. */
+export function likeliest(matches: readonly Match[], expectedM: number, jumpWeight = JUMP_WEIGHT): Match | null {
+  const cost = ({ gapM, skew, alongM }: Match): number =>
+    gapM + (REVERSED_COST_M * skew) / 180 + jumpWeight * Math.abs(alongM - expectedM);
+  return matches.reduce<Match | null>((best, match) => (best && cost(best) <= cost(match) ? best : match), null);
+}
+
+/** The likeliest place that the car can have reached from `fromM` by moving `movedM`. A loop's later pass is not one. */
+export function reachableMatch(
+  matches: readonly Match[],
+  { fix }: Motion,
+  fromM: number,
+  movedM: number,
+): Match | null {
+  const windowM = WINDOW_M + WINDOW_ACCURACIES * accuracyOf(fix) + BEND_ALLOWANCE * movedM;
+  const reachable = matches.filter(({ alongM }) => Math.abs(alongM - fromM) <= windowM);
+  return likeliest(reachable, fromM + movedM);
+}

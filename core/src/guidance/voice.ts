@@ -1,0 +1,65 @@
+// Chooses the one thing to say now. Nothing is queued: whatever must wait is weighed afresh at the next step.
+import type { Course } from './course';
+import { distanceToStart } from './joining';
+import { MANDARIN, speakingMs } from './mandarin';
+import type { Guidance, GuidanceStep, Prompt, Voice } from './state';
+import { turnCue } from './turnPrompts';
+import { dueWarnings, type Warning } from './warnings';
+
+export const openingVoice = (opening: string, said: Voice['said'] = new Set()): Voice => ({
+  opening,
+  maneuver: 0,
+  stage: 0,
+  mentioned: 0,
+  quietAtMs: -Infinity,
+  said,
+});
+
+const remark = (id: string, text: string): Prompt => ({ type: 'prompt', id, text, maneuvers: [], urgent: false });
+
+function say(state: Guidance, prompt: Prompt, changes: Partial<Voice> = {}): GuidanceStep {
+  const { opening } = state.voice;
+  // A turn that is upon the car has no time for a greeting.
+  const text = opening && !prompt.urgent ? `${opening}，${prompt.text}` : prompt.text;
+  const voice = { ...state.voice, ...changes, opening: null, quietAtMs: state.atMs + speakingMs(text) };
+  return { state: { ...state, voice }, events: [{ ...prompt, text, urgent: prompt.urgent || opening !== null }] };
+}
+
+function speakOnRoute(course: Course, state: Guidance): GuidanceStep {
+  const { voice, atMs } = state;
+  const { prompt, maneuver, stage, roomMs } = turnCue(course, state);
+  const sayTurn = (turn: Prompt): GuidanceStep =>
+    say(state, turn, { maneuver, stage, mentioned: turn.maneuvers.at(-1) ?? voice.mentioned });
+  if (prompt?.urgent) return sayTurn(prompt);
+  if (atMs < voice.quietAtMs) return { state, events: [] };
+
+  // A pressing warning is tried once even though a turn may cut it short, and is said again when there is room.
+  const fits = ({ text }: Warning): boolean => speakingMs(text) <= roomMs;
+  const triedId = ({ id }: Warning): string => `${id}:tried`;
+  const warning = dueWarnings(course, state).find(
+    (due) => fits(due) || (due.weight === 'pressing' && !voice.said.has(triedId(due))),
+  );
+  if (warning && !(prompt && warning.weight === 'minor')) {
+    const said = new Set(voice.said).add(fits(warning) ? warning.id : triedId(warning));
+    return say(state, remark(warning.id, warning.text), { said });
+  }
+  return prompt ? sayTurn(prompt) : { state, events: [] };
+}
+
+export function speak(course: Course, state: Guidance): GuidanceStep {
+  const {
+    phase,
+    voice,
+    since,
+    track: { motion },
+  } = state;
+  if (phase === 'following') return speakOnRoute(course, state);
+  if (phase === 'arrived') {
+    const maneuvers = [course.route.maneuvers.length - 1];
+    return say(state, { ...remark('arrived', MANDARIN.arrived), maneuvers, urgent: true });
+  }
+  if (phase === 'approaching' && voice.opening && motion?.intervalMs && since.rejoining === undefined) {
+    return say(state, remark('approach', MANDARIN.goToStart(distanceToStart(course, motion))));
+  }
+  return { state, events: [] };
+}
