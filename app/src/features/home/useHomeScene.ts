@@ -1,0 +1,44 @@
+import type { RestrictionPoint } from '@bjnav/core/api';
+import type { LatLng } from '@bjnav/core/geo';
+import { scheduleFor, type VehicleTraits } from '@bjnav/core/rules';
+import { beijingDate } from '@bjnav/core/time';
+import { useMemo } from 'react';
+import { useAppSelector } from '@/app/hooks';
+import type { MapScene, SceneMarker } from '@/features/mapView/scene';
+import { selectPoints } from '@/features/reference/referenceSlice';
+import { selectSettings } from '@/features/settings/settingsSlice';
+import { useClosedZones } from '@/hooks/useClosedZones';
+import { useNow } from '@/hooks/useNow';
+import { useRulebook } from '@/hooks/useRulebook';
+import { pointMarkers, rankedNotices, shownPoints } from './homePoints';
+
+export interface HomeScene extends Pick<MapScene, 'lines' | 'zones' | 'markers'> {
+  points: RestrictionPoint[];
+  notices: RestrictionPoint[];
+}
+
+/** What the home map draws. Each part keeps its identity between fixes, so thousands of markers are not sent again. */
+export function useHomeScene(vehicle: VehicleTraits | null, selectedId: string | null, pin: LatLng | null): HomeScene {
+  const all = useAppSelector(selectPoints);
+  const { layers } = useAppSelector(selectSettings);
+  const { rulebook } = useRulebook();
+  const nowMs = useNow();
+  const today = beijingDate(nowMs);
+
+  const points = useMemo(() => shownPoints(all, layers, today), [all, layers, today]);
+  const notices = useMemo(() => rankedNotices(points, vehicle, today), [points, vehicle, today]);
+  const judged = useMemo(() => pointMarkers(points, rulebook, vehicle, nowMs), [points, rulebook, vehicle, nowMs]);
+  const markers = useMemo(
+    (): SceneMarker[] => [
+      ...judged.map((marker): SceneMarker => (marker.id === selectedId ? { ...marker, emphasis: 'selected' } : marker)),
+      ...(pin ? [{ ...pin, id: 'pin', kind: 'end', emphasis: 'selected', label: '' } as const] : []),
+    ],
+    [judged, selectedId, pin],
+  );
+  const closures = useMemo(
+    () =>
+      layers.restriction && rulebook && vehicle ? scheduleFor(rulebook, vehicle, nowMs, nowMs).closures : undefined,
+    [layers.restriction, rulebook, vehicle, nowMs],
+  );
+  return { ...useClosedZones(closures, nowMs, nowMs), markers, points, notices };
+}

@@ -1,0 +1,6 @@
+import { useReferenceSync } from '@/hooks/useReferenceSync';
+
+export function ReferenceSync(): null {
+  useReferenceSync();
+  return null;
+}

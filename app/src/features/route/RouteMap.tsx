@@ -1,0 +1,57 @@
+import type { LatLng } from '@bjnav/core/geo';
+import { type ReactElement, useMemo } from 'react';
+import type { Insets, SceneMarker } from '@/features/mapView/scene';
+import { SceneView } from '@/features/mapView/SceneView';
+import { useClosedZones } from '@/hooks/useClosedZones';
+import type { RoutePlan } from '@/hooks/useRoutePlan';
+import { useStrings } from '@/i18n';
+import { placeOf } from './question';
+import { arrivalMs, departureMs } from './rejudge';
+import { routeLines, routeMarkers, spanCamera, tripCamera } from './routeScene';
+import { strings } from './strings';
+import type { RouteChoice } from './useRouteChoice';
+
+interface RouteMapProps {
+  plan: RoutePlan;
+  choice: RouteChoice;
+  insets: Insets;
+  onLongPress: (at: LatLng) => void;
+}
+
+export function RouteMap({ plan, choice, insets, onLongPress }: RouteMapProps): ReactElement {
+  const t = useStrings(strings);
+  const { draft, reply } = plan;
+  const { here } = plan.circumstances;
+  const { route, items, spot } = choice;
+  const { zones } = useClosedZones(
+    route?.schedule.closures,
+    route ? departureMs(route) : 0,
+    route ? arrivalMs(route) : 0,
+  );
+  const lines = useMemo(() => (reply && route ? routeLines(reply.routes, route, items) : []), [reply, route, items]);
+  const ends = useMemo(
+    () =>
+      (['start', 'end'] as const).flatMap((field): SceneMarker[] => {
+        const place = placeOf(draft[field], here);
+        const kind = field === 'end' && draft.bySubwayTo ? 'station' : field;
+        return place ? [{ ...place, id: field, kind, emphasis: 'strong', label: t.fields[field] }] : [];
+      }),
+    [draft, here, t],
+  );
+  const markers = useMemo(
+    () => [...(route ? routeMarkers(route, items, spot?.id) : []), ...ends],
+    [route, items, spot, ends],
+  );
+
+  const viewKey = [insets.top, insets.bottom, spot?.id].join();
+  const camera =
+    route && spot ? spanCamera(route, spot.spans, viewKey) : tripCamera(reply?.routes ?? [], ends, viewKey);
+  return (
+    <SceneView
+      scene={{ lines, zones, markers, camera, insets, car: null }}
+      onLinePress={choice.choose}
+      onMarkerPress={choice.showSpot}
+      onLongPress={onLongPress}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { Route } from '@bjnav/core/api';
+import { verdictWords } from '@bjnav/core/phrases';
+import { beijingClock } from '@bjnav/core/time';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Heading, Icon, Text, TONE_ICONS } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useLanguage, useStrings } from '@/i18n';
+import { sizes, spacing, useColors } from '@/theme';
+import { arrivalMs } from './rejudge';
+import { strings } from './strings';
+
+export function Verdict({ route }: { route: Route }): ReactElement {
+  const t = useStrings(strings);
+  const lang = useLanguage();
+  const nowMs = useNow();
+  const colors = useColors();
+  const { tone, label, sentence } = verdictWords(route, lang, nowMs);
+  return (
+    <View testID="route-verdict" style={styles.verdict}>
+      <View style={styles.headline}>
+        <View style={styles.label}>
+          <Icon name={TONE_ICONS[tone]} size={sizes.iconLarge} color={colors.tone[tone].mark} />
+          <Heading color={tone} style={styles.shrinks}>
+            {label}
+          </Heading>
+        </View>
+        <Text variant="detail" color="soft" style={styles.shrinks}>
+          {t.arrival(beijingClock(arrivalMs(route)))}
+        </Text>
+      </View>
+      <Text variant="detail" aria-live="polite">
+        {sentence}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  shrinks: { flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import type { RestrictionPoint, Route, RouteReply } from '@bjnav/core/api';
+import { moveBy } from '@bjnav/core/geo';
+import {
+  findCloseCall,
+  judgeTrip,
+  readRulebook,
+  scheduleFor,
+  standingDoubts,
+  type VehicleTraits,
+} from '@bjnav/core/rules';
+import { beijingInstant, beijingIso, DAY_MS } from '@bjnav/core/time';
+import rules from '../../../../../rules/beijing.json';
+
+export const rulebook = readRulebook(rules);
+
+/** Tails 1 and 6 are restricted on this Wednesday. */
+export const wednesday = (clock: string) => beijingInstant('2027-01-06', clock);
+
+export const localCar: VehicleTraits = { nonlocal: false, tail: 6, energy: 'fuel', truck: false, permits: [] };
+export const hebeiCar: VehicleTraits = { ...localCar, nonlocal: true };
+
+export const START = { lat: 40.05, lng: 116.3 };
+export const END = moveBy(START, 180, 10_000);
+
+export const through = (zoneId: string, fromM: number, toM: number) => ({ zoneId, fromM, toM, certain: true });
+
+/** Ten kilometres due south in 20 minutes, judged by the real rules. */
+export function tenKilometres(vehicle: VehicleTraits | null, departMs: number, parts: Partial<Route> = {}): Route {
+  const { stretches = [], points = [] } = parts;
+  const known = scheduleFor(rulebook, vehicle ?? localCar, departMs, departMs + DAY_MS);
+  const schedule = vehicle ? known : { ...known, closures: [] };
+  const trip = { stretches, schedule, timeline: { departMs, alongM: [0, 10_000], timesS: [0, 1200] } };
+  const judgement = judgeTrip(trip, standingDoubts(rulebook, vehicle));
+  const unspoken = { spoken: '', spokenShort: '', road: null };
+  return {
+    ...judgement,
+    id: `route-${departMs}-${parts.via}`,
+    start: { ...START, label: '西二旗' },
+    end: { ...END, label: '苏州桥' },
+    vehicleId: null,
+    polyline: [START, END].map(({ lat, lng }) => [lat, lng]),
+    timesS: [0, 1200],
+    distanceM: 10_000,
+    durationS: 1200,
+    maneuvers: [
+      { ...START, ...unspoken, index: 0, type: 'depart', instruction: 'Head south', distanceFromStartM: 0 },
+      { ...END, ...unspoken, index: 1, type: 'arrive', instruction: 'Arrive', distanceFromStartM: 10_000 },
+    ],
+    restrictionIds: [
+      ...new Set(judgement.violations.map(({ ruleId }) => ruleId)),
+      ...points.map(({ point }) => point.id),
+    ],
+    closeCall: findCloseCall(trip),
+    simulation: null,
+    beyondMap: { startM: 0, endM: 0 },
+    via: ['万泉河路'],
+    departAt: beijingIso(departMs),
+    stretches,
+    schedule,
+    tunnels: [],
+    parallels: [],
+    points,
+    map: { id: 'test', date: '2027-01-01', sample: false },
+    ...parts,
+  };
+}
+
+export const replyOf = (routes: Route[], parts: Partial<RouteReply> = {}): RouteReply => ({
+  routes,
+  clearFrom: null,
+  stationOption: null,
+  permitAdvice: null,
+  ...parts,
+});
+
+export const point = (id: string, parts: Partial<RestrictionPoint> = {}): RestrictionPoint => ({
+  ...START,
+  id,
+  kind: 'restriction',
+  title: id,
+  rule: '',
+  titleEn: null,
+  ruleEn: null,
+  activeHours: null,
+  appliesTo: [],
+  validFrom: '2026-01-01',
+  validTo: null,
+  updatedAt: '2026-01-01T00:00:00Z',
+  source: 'operator',
+  ruleId: null,
+  direction: null,
+  ...parts,
+});

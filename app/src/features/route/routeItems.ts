@@ -1,0 +1,133 @@
+import type { Route, RoutePoint } from '@bjnav/core/api';
+import { formatDay, formatDistance, formatMoment, ruleHours, weekdayName } from '@bjnav/core/phrases';
+import {
+  encounters,
+  type Language,
+  type Rule,
+  type Rulebook,
+  type Span,
+  type VehicleTraits,
+  type Violation,
+} from '@bjnav/core/rules';
+import { beijingDate, beijingIso, weekdayOf } from '@bjnav/core/time';
+import type { IconName } from '@/components/ui';
+import { findRule, POINT_ICONS, pointWords } from '@/features/points/pointWords';
+import type { Tone } from '@/theme';
+import { tripOf } from './rejudge';
+import { strings } from './strings';
+
+/** A zone or a point along a route, in words. */
+export interface RouteItem {
+  id: string;
+  /** `neutral` does not bind the car. */
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  /** How far along, and at what time. */
+  passing: string;
+  hours: string;
+  reason: string;
+  /** The rule in full. */
+  text: string;
+  /** Where on the line, in driving order. A point's one span has no length. */
+  spans: Span[];
+}
+
+export interface Wording {
+  rulebook: Rulebook | null;
+  vehicle: VehicleTraits | null;
+  lang: Language;
+  nowMs: number;
+}
+
+function passingText(spans: Span[], at: string, { lang, nowMs }: Wording): string {
+  const t = strings[lang];
+  const lengthM = spans.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+  return [
+    spans[0].fromM > 0 ? t.after(formatDistance(spans[0].fromM, lang)) : t.atStart,
+    t.about(formatMoment(Date.parse(at), nowMs, lang)),
+    ...(lengthM > 0 ? [t.lasting(formatDistance(lengthM, lang))] : []),
+  ].join(' · ');
+}
+
+function whyItBinds(rule: Rule | undefined, enterAt: string, { vehicle, lang }: Wording): string {
+  const { reasons, permits } = strings[lang];
+  if (!rule || !vehicle) return reasons.applies;
+  const date = beijingDate(Date.parse(enterAt));
+  const { withoutPermit, truck, nonlocal } = rule.who;
+  if (withoutPermit?.length === 1) return reasons.lacksPermit(permits[withoutPermit[0]], formatDay(date, lang));
+  if (withoutPermit) return reasons.noPermit(formatDay(date, lang));
+  if (rule.days === 'tailDays') return reasons.tail(vehicle.tail, weekdayName(weekdayOf(date), lang));
+  if (truck) return reasons.truck;
+  return nonlocal ? reasons.nonlocal : reasons.applies;
+}
+
+interface ZonePiece extends Violation {
+  /** Left out where the rule is known to be broken. */
+  doubt?: 'unsettled' | 'calendar' | 'missingZone';
+}
+
+function zonePieces(route: Route): ZonePiece[] {
+  const uncertain = encounters(tripOf(route))
+    .filter(({ closure, stretch, period }) => closure.kind === 'ban' && !(stretch.certain && period.certain))
+    .map(({ closure: { ruleId }, stretch, fromM, toM, enterMs }): ZonePiece => {
+      return { ruleId, fromM, toM, enterAt: beijingIso(enterMs), doubt: stretch.certain ? 'calendar' : 'missingZone' };
+    });
+  const unsettled = route.caveats.map((caveat): ZonePiece => ({ ...caveat, doubt: 'unsettled' }));
+  return [...route.violations, ...uncertain, ...unsettled];
+}
+
+function zoneItems(route: Route, pieces: ZonePiece[], wording: Wording): RouteItem[] {
+  const { rulebook, lang } = wording;
+  const idOf = ({ ruleId, doubt }: ZonePiece): string => `${doubt ?? 'broken'}:${ruleId}`;
+  return [...new Set(pieces.map(idOf))].map((id) => {
+    const spans = pieces.filter((piece) => idOf(piece) === id);
+    const [{ ruleId, enterAt, doubt }] = spans;
+    const rule = findRule(rulebook, ruleId);
+    const closure = route.schedule.closures.find((candidate) => candidate.ruleId === ruleId);
+    return {
+      id,
+      spans,
+      tone: doubt ? 'caution' : 'restricted',
+      icon: doubt ? 'help-circle' : 'ban',
+      title: closure?.title[lang] ?? ruleId,
+      passing: passingText(spans, enterAt, wording),
+      hours: [rule && ruleHours(rule, lang), closure?.zoneName[lang]].filter(Boolean).join(' · '),
+      reason: doubt ? strings[lang].reasons[doubt] : whyItBinds(rule, enterAt, wording),
+      text: rule?.text[lang] ?? '',
+    };
+  });
+}
+
+function pointItem({ point, alongM, passAt, binds, facesCar }: RoutePoint, wording: Wording): RouteItem {
+  const { reasons } = strings[wording.lang];
+  const { title, hours, text, vehicles } = pointWords(point, wording.rulebook, wording.lang);
+  const spans = [{ fromM: alongM, toM: alongM }];
+  const forThisCar = binds ? reasons.appliesAs(vehicles) : reasons.exempt;
+  const bindingTone = point.kind === 'restriction' ? 'restricted' : 'info';
+  return {
+    id: point.id,
+    spans,
+    title,
+    hours,
+    text,
+    tone: binds && facesCar ? bindingTone : 'neutral',
+    icon: POINT_ICONS[point.kind],
+    passing: passingText(spans, passAt, wording),
+    reason: !facesCar ? reasons.otherWay : wording.vehicle ? forThisCar : vehicles,
+  };
+}
+
+/** Zones and points in driving order. A rule is listed once, however many stretches and entry points it has. */
+export function routeItems(route: Route, wording: Wording): RouteItem[] {
+  const pieces = zonePieces(route);
+  const listedRules = new Set(pieces.map(({ ruleId }) => ruleId));
+  const items = zoneItems(route, pieces, wording);
+  for (const passed of route.points) {
+    const { ruleId } = passed.point;
+    if (ruleId !== null && listedRules.has(ruleId)) continue;
+    if (ruleId !== null) listedRules.add(ruleId);
+    items.push(pointItem(passed, wording));
+  }
+  return items.sort((a, b) => a.spans[0].fromM - b.spans[0].fromM);
+}

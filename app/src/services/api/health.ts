@@ -1,0 +1,5 @@
+import { api } from './base';
+
+export const healthApi = api.injectEndpoints({
+  endpoints: (build) => ({ health: build.query<unknown, void>({ query: () => ({ url: '/health' }) }) }),
+});
