@@ -1,0 +1,86 @@
+import { RoadClass, segmentOf } from '../pack';
+import { Marks } from './marks';
+import type { Path, RoutingMap } from './path';
+import { countHops, countReturns } from './pathFaults';
+import { PlateauFinder } from './plateaus';
+import type { SearchTree } from './searchTree';
+import { arcBetween } from './turnGraph';
+
+const MOST_ROUTES = 3;
+
+/** The search widens in rounds, and most trips have their three routes after the first. */
+const ROUNDS = [
+  { extraCost: 0.08, mostShared: 0.65, routes: 3 },
+  { extraCost: 0.18, mostShared: 0.72, routes: 3 },
+  { extraCost: 0.35, mostShared: 0.75, routes: 2 },
+];
+
+/** Of the part that a route does not share with the best, this much must be plateau. */
+const PLATEAU_SHARE = 0.15;
+
+/** Further than this from both ends, an alternative keeps to main roads. */
+const LOCAL_STREETS_S = 300;
+
+export class AlternativeFinder {
+  private readonly plateaus: PlateauFinder;
+  /** The segments of each route chosen so far. */
+  private readonly taken: Marks[];
+
+  constructor(
+    private readonly map: RoutingMap,
+    private readonly tree: SearchTree,
+  ) {
+    this.plateaus = new PlateauFinder(map.routing.graph, tree);
+    this.taken = Array.from({ length: MOST_ROUTES }, () => new Marks(map.roads.lengthM.length));
+  }
+
+  /** Offers paths that really differ from `best`, the tree's last result, and from those that `accept` has taken. */
+  offer(best: Path, accept: (path: Path) => boolean): void {
+    const { tree } = this;
+    const { roads, routing } = this.map;
+    const weight = best.states.reduce((lowest, state) => Math.min(lowest, tree.weightOf(state)), Infinity);
+    const scale = Math.min(best.cost, weight * this.plainCost(best));
+    const isWorthFollowing = (state: number): boolean =>
+      roads.roadClass[segmentOf(routing.graph.edge[state])] <= RoadClass.tertiary ||
+      tree.costFromAnEnd(state) < LOCAL_STREETS_S * tree.weightOf(state);
+    const faults = (path: Path): number => countHops(roads, path) + countReturns(roads, path);
+    const unavoidableFaults = faults(best);
+
+    let routes = 0;
+    this.take(best, routes++);
+    for (const round of ROUNDS) {
+      if (routes >= round.routes) return;
+      const limit = best.cost + round.extraCost * scale;
+      tree.widen(limit, isWorthFollowing);
+      for (const { path, cost } of this.plateaus.find(limit, PLATEAU_SHARE * (1 - round.mostShared) * scale)) {
+        const shares = this.taken.slice(0, routes).map((segments) => this.sharedPart(path, segments));
+        if (Math.max(...shares) > round.mostShared || cost < PLATEAU_SHARE * (1 - shares[0]) * scale) continue;
+        if (faults(path) <= unavoidableFaults && accept(path)) this.take(path, routes++);
+        if (routes === MOST_ROUTES) return;
+      }
+    }
+  }
+
+  private plainCost({ states }: Path): number {
+    const { graph } = this.map.routing;
+    return states.slice(1).reduce((sum, state, i) => sum + graph.onward.cost[arcBetween(graph, states[i], state)], 0);
+  }
+
+  private take({ edges }: Path, place: number): void {
+    this.taken[place].clear();
+    for (const edge of edges) this.taken[place].add(segmentOf(edge));
+  }
+
+  /** By length. A 辅路 beside its 主路 is no other way to go, so it counts as shared. */
+  private sharedPart({ edges }: Path, segments: Marks): number {
+    const { roads, routing } = this.map;
+    let sharedM = 0;
+    let wholeM = 0;
+    for (const edge of edges) {
+      const metres = roads.lengthM[segmentOf(edge)];
+      wholeM += metres;
+      if (segments.has(segmentOf(edge)) || routing.parallelOffsetM[edge] < 0) sharedM += metres;
+    }
+    return sharedM / wholeM;
+  }
+}

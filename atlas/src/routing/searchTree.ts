@@ -1,0 +1,178 @@
+import type FlatQueue from 'flatqueue';
+import { segmentOf } from '../pack';
+import { Tie } from './connectivity';
+import { LowerBound, type Target } from './lowerBound';
+import { Marks } from './marks';
+import { type Ends, type Goal, type Origin, type Path, type RoutingMap, withoutSlivers } from './path';
+import { queueFor } from './spreadCosts';
+import { arcBetween } from './turnGraph';
+import { CLOSED, weighted, type Weights } from './weights';
+import type { ZoneTables } from './zoneTables';
+
+/** A* from the origins. Its arrays are made once and serve every search, one at a time. */
+export class SearchTree {
+  readonly reached: Marks;
+  /** By reached state: the cost of getting to its start. */
+  readonly cost: Float64Array;
+  /** By reached state: the state before it, or `~i` when it comes straight after origin `i`. */
+  readonly parent: Int32Array;
+  goals: readonly (Goal & Target)[] = [];
+
+  /** By reached state: the lower bound on the rest of the way. */
+  private readonly toGo: Float64Array;
+  /** The goals, and the roads off the main network that lead to them. No other such road may be entered. */
+  private readonly approach: Marks;
+  private readonly queue: FlatQueue;
+  private origins: readonly Origin[] = [];
+  private weights: Weights = new Float64Array();
+  private bound: LowerBound | null = null;
+  private best: Path | null = null;
+
+  constructor(
+    private readonly map: RoutingMap,
+    private readonly tables: ZoneTables,
+  ) {
+    const { edge, onward } = map.routing.graph;
+    this.reached = new Marks(edge.length);
+    this.approach = new Marks(edge.length);
+    this.cost = new Float64Array(edge.length);
+    this.toGo = new Float64Array(edge.length);
+    this.parent = new Int32Array(edge.length);
+    this.queue = queueFor(onward);
+  }
+
+  /** The cheapest path, exactly. The tree stays as it is until the next search, and can be widened. */
+  search({ origins, goals }: Ends, weights: Weights): Path | null {
+    this.weights = weights;
+    this.best = null;
+    this.reached.clear();
+    this.queue.clear();
+    const isOpen = (state: number): boolean => this.weightOf(state) !== CLOSED;
+    this.origins = origins.filter(({ states }) => states.every(isOpen));
+    this.goals = goals
+      .filter(({ state }) => isOpen(state))
+      .map((goal) => ({ ...goal, tail: goal.penaltyS + this.driveS(goal.state, goal.endM) }));
+    if (this.origins.length === 0 || this.goals.length === 0) return null;
+
+    const starts = this.origins.map(({ states }) => states[0]);
+    this.bound = new LowerBound(this.map.routing, this.tables, weights, starts, [...this.goals]);
+    this.markApproach();
+    this.origins.forEach((origin, i) => this.setOff(origin, i));
+    while (this.queue.length > 0 && this.queue.values[0] < this.bestCost()) {
+      const state = this.take();
+      if (state < 0) continue;
+      if (this.approach.has(state)) this.arriveAt(state);
+      this.branch(state, this.cost[state], state);
+    }
+    return this.best;
+  }
+
+  /** Grows the tree to whatever might lie on a path costing up to `limit`, through the states that `through` allows. */
+  widen(limit: number, through: (state: number) => boolean): void {
+    while (this.queue.length > 0 && this.queue.values[0] <= limit) {
+      const state = this.take();
+      if (state >= 0 && through(state)) this.branch(state, this.cost[state], state);
+    }
+  }
+
+  /** The lesser of the cost so far and the bound on the rest. */
+  costFromAnEnd(state: number): number {
+    return Math.min(this.cost[state], this.toGo[state]);
+  }
+
+  weightOf(state: number): number {
+    return this.weights[this.map.routing.factSet[state]];
+  }
+
+  mayTurn(from: number, to: number): boolean {
+    const { ties } = this.map.routing;
+    return (ties[to] & Tie.main) !== 0 || (ties[from] & Tie.main) === 0 || this.approach.has(to);
+  }
+
+  /** The path that follows the tree to the first of `onward`, and then the rest of them to a goal. */
+  pathThrough(onward: readonly number[], goal: Goal, cost: number): Path {
+    const before: number[] = [];
+    let state = this.parent[onward[0]];
+    for (; state >= 0; state = this.parent[state]) before.push(state);
+    const { states, startM } = this.origins[~state];
+    return withoutSlivers(this.map, { states: states.concat(before.reverse(), onward), startM, endM: goal.endM, cost });
+  }
+
+  private bestCost(): number {
+    return this.best?.cost ?? Infinity;
+  }
+
+  private driveS(state: number, metres: number): number {
+    const { graph, daySpeed } = this.map.routing;
+    return metres / daySpeed[segmentOf(graph.edge[state])];
+  }
+
+  private markApproach(): void {
+    const { graph, ties } = this.map.routing;
+    const { start, other } = graph.backward;
+    this.approach.clear();
+    const waiting = this.goals.map(({ state }) => state);
+    for (const state of waiting) this.approach.add(state);
+    for (const state of waiting) {
+      if (ties[state] & Tie.main) continue;
+      for (let arc = start[state]; arc < start[state + 1]; arc++) {
+        if (ties[other[arc]] & Tie.main || this.approach.has(other[arc])) continue;
+        this.approach.add(other[arc]);
+        waiting.push(other[arc]);
+      }
+    }
+  }
+
+  // An origin's own states stay out of the tree, so a car can come round again to a goal just behind it.
+  private setOff({ states, startM, penaltyS }: Origin, index: number): void {
+    const { graph } = this.map.routing;
+    let cost = (penaltyS - this.driveS(states[0], startM)) * this.weightOf(states[0]);
+    states.forEach((state, i) => {
+      if (i > 0) {
+        const arc = arcBetween(graph, states[i - 1], state);
+        cost += weighted(graph.onward.cost[arc], this.weightOf(states[i - 1]), this.weightOf(state));
+      }
+      for (const { state: goalState, endM, tail } of this.goals) {
+        const total = cost + tail * this.weightOf(state);
+        if (goalState !== state || (i === 0 && endM < startM) || total >= this.bestCost()) continue;
+        this.best = withoutSlivers(this.map, { states: states.slice(0, i + 1), startM, endM, cost: total });
+      }
+    });
+    this.branch(states[states.length - 1], cost, ~index);
+  }
+
+  private arriveAt(state: number): void {
+    for (const goal of this.goals) {
+      const total = this.cost[state] + goal.tail * this.weightOf(state);
+      if (goal.state === state && total < this.bestCost()) this.best = this.pathThrough([state], goal, total);
+    }
+  }
+
+  /** The queue's first state, or -1 when a cheaper way to it has been queued since. */
+  private take(): number {
+    const estimate = this.queue.values[0];
+    const state = this.queue.ids[0];
+    this.queue.pop();
+    return estimate > this.cost[state] + this.toGo[state] ? -1 : state;
+  }
+
+  private branch(state: number, costSoFar: number, parent: number): void {
+    const { reached, cost, toGo, bound } = this;
+    if (bound === null) return;
+    const { start, other, cost: arcCost } = this.map.routing.graph.onward;
+    const weight = this.weightOf(state);
+    for (let arc = start[state]; arc < start[state + 1]; arc++) {
+      const next = other[arc];
+      const total = costSoFar + weighted(arcCost[arc], weight, this.weightOf(next));
+      const known = reached.has(next);
+      if (total >= (known ? cost[next] : Infinity) || !this.mayTurn(state, next)) continue;
+      if (!known) {
+        reached.add(next);
+        toGo[next] = bound.from(next);
+      }
+      cost[next] = total;
+      this.parent[next] = parent;
+      this.queue.push(next, total + toGo[next]);
+    }
+  }
+}
