@@ -1,0 +1,58 @@
+import { ringName } from '@bjnav/core/phrases';
+import { type Bilingual, factBits, RINGS } from '@bjnav/core/rules';
+import { readString, type RoadGraph, segmentOf } from '../pack';
+import { perGraph } from './perGraph';
+import { isSideRoad, ringBit } from './roadKinds';
+
+const RING_NAMES = new Map(RINGS.map((ring) => [factBits([`ring${ring}.on`]), ringName(ring)]));
+// Mappers' notes that stand where a name should: 入口, 南二环匝道, 12.
+const NOT_A_NAME = /^(?:[出入]口|[主辅]路|\d*)$|匝道$|掉头/;
+
+const decodedStrings = perGraph(() => new Map<number, string>());
+
+export function textOf(roads: RoadGraph, id: number): string {
+  const decoded = decodedStrings(roads);
+  let text = decoded.get(id);
+  if (text === undefined) decoded.set(id, (text = readString(roads.strings, id)));
+  return text;
+}
+
+/** The same words in both languages, as a sign shows them. */
+export const asSigned = (text: string): Bilingual => ({ zh: text, en: text });
+
+function mappedName(roads: RoadGraph, segment: number): Bilingual | null {
+  const zh = textOf(roads, roads.name[segment]);
+  return NOT_A_NAME.test(zh) ? null : { zh, en: textOf(roads, roads.nameEn[segment]) || zh };
+}
+
+export function bridgeName(roads: RoadGraph, edge: number): Bilingual | null {
+  const id = roads.bridgeName[segmentOf(edge)];
+  if (id === 0) return null;
+  return id === roads.name[segmentOf(edge)] ? mappedName(roads, segmentOf(edge)) : asSigned(textOf(roads, id));
+}
+
+export const ringNameOf = (roads: RoadGraph, edge: number): Bilingual | undefined =>
+  RING_NAMES.get(ringBit(roads, edge));
+
+/** What a driver calls the road. A piece that carries only a bridge's name has none of its own. */
+export function roadName(roads: RoadGraph, edge: number): Bilingual | null {
+  const segment = segmentOf(edge);
+  const name = roads.name[segment] === roads.bridgeName[segment] ? null : mappedName(roads, segment);
+  const ring = ringNameOf(roads, edge);
+  if (ring) return name?.zh.includes(ring.zh) ? name : ring;
+  if (!name)
+    return roads.ref[segment] && !roads.bridgeName[segment] ? asSigned(textOf(roads, roads.ref[segment])) : null;
+  // A ring's 辅路 is often mapped under the ring's own name.
+  const lacksSuffix = isSideRoad(roads, edge) && /[二三四五六]环(?!.*辅)/.test(name.zh);
+  return lacksSuffix ? { zh: `${name.zh}辅路`, en: `${name.en} service road` } : name;
+}
+
+/** The first places on a sign that is mapped as `安定路;安立路` or `北四环/亚运村`. */
+export function signedPlaces(text: string): Bilingual | null {
+  const places = text
+    .split(/\s*[;；/、]\s*/)
+    .map((place) => place.replace(/方向$/, ''))
+    .filter(Boolean)
+    .slice(0, 2);
+  return places.length > 0 ? { zh: places.join('、'), en: places.join(' / ') } : null;
+}

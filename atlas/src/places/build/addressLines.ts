@@ -1,0 +1,89 @@
+import { distanceM } from '@bjnav/core/geo';
+import { ordinal, ringName } from '@bjnav/core/phrases';
+import { type Bilingual, factBits, RINGS } from '@bjnav/core/rules';
+import { asSigned } from '../../directions/roadNames';
+import { cleanNames, type Names } from '../../import/names';
+import type { MapFeature, RoadGraph } from '../../pack';
+import { LineIndex } from '../../zones/lineIndex';
+import { openPointTree, packPointTree, type PointTree } from '../pointTree';
+import { KINDS } from './kinds';
+import { groupBy, type Place } from './place';
+import { isDistrict } from './readKind';
+import type { RoadSpot } from './roadPlaces';
+import { romanize } from './romanize';
+
+const ROADSIDE_M = 600;
+const FARTHEST_HINT_M = 3000;
+
+const inBothLanguages = ({ name, nameEn }: Names): Bilingual => ({ zh: name, en: nameEn || name });
+const near = ({ zh, en }: Bilingual): Bilingual => ({ zh: `近${zh}`, en: `near ${en}` });
+
+/** From the centre outwards; the first whose facts a road has is the band that it lies in. */
+const RING_BANDS = RINGS.flatMap((ring, i) => {
+  const { zh, en } = ringName(ring);
+  const within =
+    i === 0
+      ? { zh: `${zh}内`, en: `inside the ${en}` }
+      : { zh: `${ringName(RINGS[i - 1]).zh}至${zh}`, en: `${ordinal(ring - 1)} to ${en}` };
+  return [
+    { facts: factBits([`ring${ring}.on`, `ring${ring}.service`]), words: { zh: `${zh}沿线`, en: `by the ${en}` } },
+    { facts: factBits([`ring${ring}.inside`]), words: within },
+  ];
+});
+const BEYOND_THE_RINGS: Bilingual = { zh: '六环外', en: 'outside the 6th Ring' };
+const EVERY_RING = factBits(RINGS.map((ring) => `ring${ring}.inside` as const));
+
+function bandFinder({ facts }: RoadGraph): (segment: number) => Bilingual | null {
+  // With a ring missing from the map, a band would be a guess.
+  if (EVERY_RING & ~facts.reduce((all, bits) => all | bits, 0)) return () => null;
+  return (segment) => RING_BANDS.find((band) => band.facts & facts[segment])?.words ?? BEYOND_THE_RINGS;
+}
+
+function districtFinder(features: readonly MapFeature[]): (place: Place) => Bilingual | undefined {
+  const districts = features.flatMap(({ tags, geometry }) => {
+    if (!isDistrict(tags) || geometry.kind !== 'area') return [];
+    const { name, nameEn } = cleanNames(tags);
+    return {
+      name: { zh: name, en: (nameEn || romanize(name)).replace(/ District$/, '') },
+      outline: new LineIndex([...geometry.outer, ...geometry.inner]),
+    };
+  });
+  return ({ lat, lng }) => districts.find(({ outline }) => outline.encloses([lat, lng]))?.name;
+}
+
+/** `地铁站 · 朝阳区 · 三环沿线 · 近建国路`. A neighbour is added where no road is near, or a namesake has the same line. */
+export function addressLines(
+  places: readonly Place[],
+  nearestPlace: PointTree,
+  map: { features: readonly MapFeature[]; roads: RoadGraph; roadSpots: readonly RoadSpot[] },
+): Bilingual[] {
+  const districtOf = districtFinder(map.features);
+  const bandOf = bandFinder(map.roads);
+  const nearestSpot = openPointTree(packPointTree(map.roadSpots));
+
+  const lines = places.map((place) => {
+    const spot: RoadSpot | undefined = map.roadSpots[nearestSpot(place, FARTHEST_HINT_M) ?? -1];
+    const isRoadside = spot && spot.name.zh !== place.name && distanceM(place, spot) <= ROADSIDE_M;
+    const street = place.street ? asSigned(place.street) : isRoadside && near(spot.name);
+    const whereabouts = place.kind === KINDS.district ? [] : [districtOf(place), spot && bandOf(spot.segment), street];
+    return {
+      place,
+      isVague: whereabouts.length > 0 && !street,
+      parts: [place.kind.label, ...whereabouts.filter((part) => !!part)],
+    };
+  });
+
+  const joined = (parts: readonly Bilingual[], lang: keyof Bilingual): string =>
+    parts.map((part) => part[lang]).join(' · ');
+  for (const alike of groupBy(lines, ({ place, parts }) => place.name + joined(parts, 'zh')).values()) {
+    for (const { place, parts, isVague } of alike) {
+      if (alike.length === 1 && !isVague) continue;
+      const neighbour = nearestPlace(place, FARTHEST_HINT_M, (other) => {
+        const { name, kind } = places[other];
+        return kind.weight >= KINDS.housing.weight && kind !== KINDS.road && name !== place.name;
+      });
+      if (neighbour !== undefined) parts.push(near(inBothLanguages(places[neighbour])));
+    }
+  }
+  return lines.map(({ parts }) => ({ zh: joined(parts, 'zh'), en: joined(parts, 'en') }));
+}

@@ -1,0 +1,70 @@
+import { KINDS } from './kinds';
+import type { Place } from './place';
+
+/** What the city calls its landmarks, where that cannot be worked out from the name or would fit several names. */
+const NICKNAMES = new Map(
+  Object.entries({
+    国家体育场: ['鸟巢', "Bird's Nest"],
+    国家游泳中心: ['水立方', '冰立方', 'Water Cube'],
+    国家速滑馆: ['冰丝带', 'Ice Ribbon'],
+    国家大剧院: ['巨蛋'],
+    中国国家博物馆: ['国博'],
+    中国国家图书馆: ['国图'],
+    中国人民革命军事博物馆: ['军博'],
+    首都博物馆: ['首博'],
+    故宫博物院: ['紫禁城'],
+    中央电视台总部大楼: ['大裤衩'],
+    中信大厦: ['中国尊'],
+    工人体育场: ['工体'],
+    首都体育馆: ['首体'],
+    北京展览馆: ['北展'],
+    全国农业展览馆: ['农展馆'],
+    奥林匹克森林公园: ['奥森'],
+    北京西站: ['北京西客站'],
+    北京大学: ['北大', 'PKU'],
+    中国人民大学: ['人大'],
+    北京电影学院: ['北影'],
+    中国传媒大学: ['广院'],
+    对外经济贸易大学: ['贸大'],
+    北京大学第一医院: ['北大医院'],
+    中国人民解放军总医院: ['301医院'],
+    北京首都国际机场: ['PEK'],
+    北京大兴国际机场: ['PKX'],
+  }),
+);
+
+const digit = (numeral: string): number => '一二三四五六七八九'.indexOf(numeral) + 1;
+
+/** The regular ways in which a formal name is shortened. Each works on what the ones before it made. */
+const SHORTENINGS: ((name: string) => string)[] = [
+  (name) => name.replace('国际机场', '机场'),
+  (name) => name.replace(/(\d|[一二三四])号航站楼/, 'T$1航站楼'),
+  (name) => name.replace(/^北京大学第(.)医院/, '北医$1院'),
+  (name) => name.replace(/^北京大学(?=.)/, '北大').replace(/^中国人民大学(?=.)/, '人大'),
+  (name) => name.replace(/(?:大学)?附属([中小])学/, '附$1'),
+  (name) => name.replace(/第([\d〇零一二三四五六七八九十]+)中学/, '$1中'),
+  (name) =>
+    name.replace(
+      /([二三四五六七八九])?十([一二三四五六七八九])?(?=[中号])/,
+      (_, tens = '一', ones = '〇') => `${digit(tens)}${digit(ones)}`,
+    ),
+];
+const MAY_BE_SHORTENED = /机场|航站楼|[大中小]学|十/;
+
+const nicknamesOf = (name: string): string[] => NICKNAMES.get(name) ?? NICKNAMES.get(name.replace(/^北京/, '')) ?? [];
+
+export const hasNickname = (name: string): boolean => nicknamesOf(name).length > 0;
+
+/** Names that people use for the place and the map may not list. */
+export function everydayNames({ name, kind }: Place): string[] {
+  const names = [...nicknamesOf(name)];
+  if (MAY_BE_SHORTENED.test(name)) {
+    let short = name;
+    for (const shorten of SHORTENINGS) names.push((short = shorten(short)));
+  }
+  const stem = name.replace(/(?:火车|地铁)?站$/, '');
+  if (kind === KINDS.subwayStation) names.push(`${stem}站`, `${name}地铁站`);
+  if (kind === KINDS.railwayStation || (kind === KINDS.subwayStation && stem !== name))
+    names.push(`${stem}站`, `${stem}火车站`);
+  return names;
+}
