@@ -1,0 +1,2 @@
+/** Only a web page has a document. */
+export function useDocumentLanguage(): void {}

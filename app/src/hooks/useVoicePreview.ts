@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { PREVIEW_SENTENCE } from '@/features/voice/strings';
+import { speech, voiceList } from '@/services/speech';
+import type { SpeechStatus } from '@/services/speech/speaker';
+import { useAppActive } from './useAppActive';
+
+function toggle(voiceId: string): void {
+  if (speech.status.get().previewing === voiceId) speech.stopPreview();
+  else speech.preview(PREVIEW_SENTENCE, voiceId);
+}
+
+/** A preview lasts only while its button can be seen. */
+export function useVoicePreview(): SpeechStatus & { toggle: (voiceId: string) => void } {
+  const focused = useIsFocused();
+  const active = useAppActive();
+  useEffect(() => {
+    if (!focused || !active) return;
+    void voiceList.refresh();
+    return speech.stopPreview;
+  }, [focused, active]);
+  return { ...useSyncExternalStore(speech.status.subscribe, speech.status.get), toggle };
+}

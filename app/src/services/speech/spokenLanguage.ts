@@ -1,0 +1,1 @@
+export const SPOKEN_LANGUAGE = 'zh-CN';

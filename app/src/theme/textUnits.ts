@@ -1,0 +1,5 @@
+/** Phones scale text by the system's setting themselves. */
+export const scalable = (points: number): number => points;
+
+/** Phones draw Chinese, which Inter lacks, in the system's font by themselves. */
+export const withSystemFallback = (family: string): string => family;
