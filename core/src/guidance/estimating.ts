@@ -2,6 +2,7 @@ import { clamp } from '../geo';
 import { type Course, spanAt } from './course';
 import { accuracyOf, type Fix } from './fix';
 import type { Guidance } from './state';
+import { TOP_SPEED } from './track';
 
 const WEAK_AFTER_MS = 3000;
 /** Under a flyover or between towers. Any longer, and the car may as well be waiting at a light. */
@@ -9,7 +10,6 @@ const COAST_S = 15;
 /** The signal fades in the cutting before a tunnel's mouth. */
 const MOUTH_M = 100;
 const TUNNEL_SPEED = 5;
-const TOP_SPEED = 35;
 /** An estimate stops short of the end, since only a fix can tell an arrival. */
 const SHORT_OF_END_M = 50;
 const WORST_ACCURACY_M = 80;

@@ -33,7 +33,7 @@ export function follow(course: Course, state: Guidance, motion: Motion): Guidanc
   const adriftM = Math.max(state.adriftM + motion.movedM, state.traveledM - state.confirmedM);
   const match = reachableMatch(matches, motion, state.anchorM, adriftM);
   const reversed = match !== null && match.skew >= REVERSED_SKEW;
-  const road = match && roadBeside(course, match, motion.fix);
+  const road = match && match.alongM >= state.vouchedToM ? roadBeside(course, match, motion.fix) : null;
   const confirmedM = match && !reversed ? progressTo(state.confirmedM, match, motion) : state.confirmedM;
   const seen = {
     away: matches.length === 0,

@@ -4,42 +4,15 @@ import type { Fix } from './fix';
 import { follow } from './following';
 import { approach, rejoin } from './joining';
 import { MANDARIN } from './mandarin';
-import { judgeAgain, plannedOutlook } from './outlook';
+import { judgeAgain } from './outlook';
 import type { Guidance, GuidanceEvent, GuidanceStep } from './state';
-import { NO_TRACK, observe, type Track } from './track';
+import { observe } from './track';
 import { openingVoice, speak } from './voice';
 
 /** Send a tick about every second in which there is no fix. */
 export type GuidanceInput = { type: 'fix'; fix: Fix } | { type: 'tick'; atMs: number };
 
-export type Opening = 'start' | 'resume' | 'reroute';
-
 const LOCATE = { approaching: approach, following: follow, offRoute: rejoin };
-
-/** After a reroute, pass the old guidance's `track`, so that what is known of the car's motion carries over. */
-export function startGuidance(
-  course: Course,
-  atMs: number,
-  opening: Opening = 'start',
-  track: Track = NO_TRACK,
-): Guidance {
-  return {
-    // A resumed trip may be anywhere along its route, or off it.
-    phase: opening === 'resume' ? 'offRoute' : 'approaching',
-    atMs,
-    track,
-    traveledM: 0,
-    confirmedM: 0,
-    signal: track.motion ? 'good' : 'lost',
-    match: null,
-    anchorM: 0,
-    adriftM: 0,
-    closestM: Infinity,
-    since: {},
-    outlook: plannedOutlook(course),
-    voice: openingVoice(MANDARIN[opening]),
-  };
-}
 
 const progress = (course: Course, { traveledM, signal }: Guidance): GuidanceEvent => ({
   type: 'progress',

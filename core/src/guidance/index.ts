@@ -5,6 +5,8 @@ export { MANDARIN } from './mandarin';
 export { isCertainBan } from './outlook';
 export type { Carriageway } from './parallelRoads';
 export * from './replay';
+export * from './rerouteOrigin';
 export * from './simulatedCar';
+export * from './start';
 export type { Guidance, GuidanceEvent, GuidancePhase, Prompt } from './state';
 export * from './view';

@@ -22,8 +22,11 @@ export const MANDARIN = {
   reroute: '已重新规划路线',
   rejoined: '已回到路线',
   offRoute: '已偏离路线，正在重新规划',
-  noNewRoute: '暂时无法重新规划，请返回原路线，并留意限行标志',
-  noLawfulRoute: '暂时无法重新规划，前方仍有限行，请留意标志',
+  noRoute: {
+    offRoute: '暂时无法重新规划，请返回原路线，并留意限行标志',
+    ban: '暂时无法重新规划，请留意前方限行',
+    driver: '暂时无法重新规划',
+  },
   weakSignal: '卫星信号弱，位置为估算，请留意路牌',
   noLocation: '定位不可用，导航已暂停，请停车后开启定位',
   arrived: '已到达目的地',

@@ -22,8 +22,9 @@ export interface Track {
   doubted: readonly Fix[];
 }
 
-export const NO_TRACK: Track = { motion: null, doubted: [] };
 export const STOPPED_SPEED = 0.5;
+/** The most that is assumed of a car, whatever its fixes say. */
+export const TOP_SPEED = 35;
 
 const HEADING_SPEED = 1.5;
 const SPEED_SLACK = 5;

@@ -1,0 +1,3 @@
+export * from './drawnRoute';
+export * from './drive';
+export * from './restrictions';
