@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { languageSchema } from '../rules';
-import { instantSchema } from './common';
 
 /** The only addresses that the authorization handoff returns to. */
 export const HANDOFF_RETURNS = { app: 'bjnav://official-link', web: '/official/return' } as const;
@@ -9,7 +8,6 @@ export const HANDOFF_RETURNS = { app: 'bjnav://official-link', web: '/official/r
 export const officialLinkSchema = z.object({
   state: z.enum(['unavailable', 'unlinked', 'linked', 'expired']),
   simulated: z.boolean(),
-  expiresAt: instantSchema.nullable(),
 });
 export type OfficialLink = z.infer<typeof officialLinkSchema>;
 

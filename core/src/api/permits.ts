@@ -71,7 +71,7 @@ export const announcementSchema = z.object({ status: permitStatusSchema });
 export const standInDecisionSchema = z.object({
   decision: z.enum(['approve', 'reject', 'expire']),
   /** Approves until another day than the one applied for. */
-  validTo: z.iso.date().optional(),
+  validTo: z.iso.date().startsWith('2').optional(),
 });
 export type StandInDecision = z.infer<typeof standInDecisionSchema>;
 

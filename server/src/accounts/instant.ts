@@ -1,0 +1,1 @@
+export const isoInstant = (atMs: number): string => new Date(atMs).toISOString();
