@@ -1,0 +1,14 @@
+import type { TextInputProps } from 'react-native';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export const EMAIL_INPUT: TextInputProps = { ...VERBATIM, inputMode: 'email', autoComplete: 'email' };
+
+export const PASSWORD_INPUT: TextInputProps = {
+  ...VERBATIM,
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  enterKeyHint: 'done',
+};
+
+export const NEW_PASSWORD_INPUT: TextInputProps = { ...PASSWORD_INPUT, autoComplete: 'new-password' };

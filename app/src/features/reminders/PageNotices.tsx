@@ -1,0 +1,4 @@
+/** On a phone, the system draws notifications and opens its own settings. */
+export function PageNotices(): null {
+  return null;
+}
