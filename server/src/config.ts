@@ -15,8 +15,6 @@ export interface ServerConfig {
   trustedProxies: string[];
   requestsPerMinute: number;
   logLevel: string;
-  /** The address at which drivers reach this server, with no slash at the end. */
-  publicUrl?: string;
   smtpUrl?: string;
   mailFrom?: string;
 }
@@ -31,15 +29,15 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(
   error: 'List the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8',
 });
 
-const webAddressSchema = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address' });
-
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address, or unset it to use SQLite')
     .optional(),
   BJNAV_WEB_DIR: z.string().default(WEB_DIR),
-  BJNAV_EXTRACT_URL: webAddressSchema.default('https://download.geofabrik.de/asia/china/beijing-latest.osm.pbf'),
+  BJNAV_EXTRACT_URL: z
+    .url({ protocol: /^https?$/, error: 'Use an http:// or https:// address' })
+    .default('https://download.geofabrik.de/asia/china/beijing-latest.osm.pbf'),
   BJNAV_TRUST_PROXY: z
     .string()
     .transform((list) => list.trim().split(/[\s,]+/))
@@ -47,7 +45,6 @@ const environmentSchema = z.object({
     .default([]),
   BJNAV_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   BJNAV_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  BJNAV_PUBLIC_URL: webAddressSchema.optional(),
   BJNAV_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address' }).optional(),
   BJNAV_MAIL_FROM: z.string().optional(),
 });
@@ -59,6 +56,9 @@ export function readConfig({ data, demo = false }: StateOptions, env: NodeJS.Pro
     throw new InputError(`${String(path[0])}: ${message}.`);
   }
   const settings = parsed.data;
+  if (settings.BJNAV_SMTP_URL && !settings.BJNAV_MAIL_FROM) {
+    throw new InputError('BJNAV_SMTP_URL needs BJNAV_MAIL_FROM, the address that mail is sent from.');
+  }
   const dataDir = resolve(data);
   return {
     dataDir,
@@ -71,7 +71,6 @@ export function readConfig({ data, demo = false }: StateOptions, env: NodeJS.Pro
     trustedProxies: settings.BJNAV_TRUST_PROXY,
     requestsPerMinute: settings.BJNAV_REQUESTS_PER_MINUTE,
     logLevel: settings.BJNAV_LOG_LEVEL,
-    publicUrl: settings.BJNAV_PUBLIC_URL?.replace(/\/$/, ''),
     smtpUrl: settings.BJNAV_SMTP_URL,
     mailFrom: settings.BJNAV_MAIL_FROM,
   };

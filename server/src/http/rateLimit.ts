@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bjnav/core/time';
-import { normalizeIP, type RateLimitOptions, type RateLimitPluginOptions } from '@fastify/rate-limit';
+import type { RateLimitPluginOptions } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from './errors';
 
@@ -10,7 +10,7 @@ const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
 const isFromThisMachine = ({ ip, headers }: FastifyRequest): boolean =>
   LOOPBACK.test(ip) && !headers['x-forwarded-for'] && !headers['x-real-ip'] && !headers.forwarded;
 
-/** The limit for each address on every route that has none of its own. */
+/** The limit for each address over all routes. Sign-in and posting have tighter quotas of their own. */
 export const generalLimit = (requestsPerMinute: number): RateLimitPluginOptions => ({
   max: requestsPerMinute,
   timeWindow: MINUTE_MS,
@@ -18,19 +18,4 @@ export const generalLimit = (requestsPerMinute: number): RateLimitPluginOptions 
   allowList: isFromThisMachine,
   errorResponseBuilder: (_request, { after }) =>
     new HttpError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
-});
-
-/** A route's `config` for a tight limit on each address, or on each address and key. `keyOf` sees the validated request. */
-export const limitedTo = (
-  max: number,
-  minutes: number,
-  keyOf?: (request: FastifyRequest) => string,
-): { rateLimit: RateLimitOptions } => ({
-  rateLimit: {
-    max,
-    timeWindow: minutes * MINUTE_MS,
-    hook: 'preHandler',
-    allowList: [],
-    keyGenerator: (request) => `${normalizeIP(request.ip)} ${keyOf?.(request) ?? ''}`,
-  },
 });

@@ -18,7 +18,7 @@ export interface MapOptions {
 /** The map to run: `osm`, else `download`, else the one already built, else the fallback, else the sample. */
 export async function chooseMap(
   { osm, download, fallbackOsm }: MapOptions,
-  { dataDir, extractUrl }: ServerConfig,
+  { dataDir, extractUrl }: Pick<ServerConfig, 'dataDir' | 'extractUrl'>,
   report: Report,
 ): Promise<BuiltMap> {
   const store = new MapStore(dataDir, report);

@@ -1,10 +1,7 @@
 import type { RestrictionPoint } from '@bjnav/core/api';
 import type { Db } from '../db/database';
 import { changeReference } from '../reference/change';
-
-/** A point before the store has stamped it. */
-export type PointDraft = Omit<RestrictionPoint, 'updatedAt'>;
-export type PointSource = RestrictionPoint['source'];
+import { type PointDraft, type PointSource, stamped } from './draft';
 
 export interface StoredPoint {
   id: string;
@@ -20,11 +17,6 @@ export interface SavedCounts {
 }
 
 const ROWS_PER_INSERT = 500;
-
-export const stamped = (draft: PointDraft, atMs: number): RestrictionPoint => ({
-  ...draft,
-  updatedAt: new Date(atMs).toISOString(),
-});
 
 export async function loadPoints(db: Db): Promise<StoredPoint[]> {
   const rows = await db.selectFrom('points').select(['id', 'body', 'changedAt']).orderBy('id').execute();

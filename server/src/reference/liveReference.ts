@@ -4,7 +4,8 @@ import type { RestrictionPoint } from '@bjnav/core/api';
 import { readRulebook, type Rulebook } from '@bjnav/core/rules';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
-import { DERIVED_SOURCES, derivePoints, indexRoadsidePoints } from '../points/derived';
+import { derivePoints, indexRoadsidePoints } from '../points/derived';
+import { DERIVED_SOURCES } from '../points/draft';
 import { loadPoints, savePoints, type StoredPoint } from '../points/store';
 import { loadRulesJson } from '../rules/store';
 

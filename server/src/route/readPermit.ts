@@ -1,20 +1,14 @@
-import type { HeldPermit, PermitType } from '@bjnav/core/rules';
-import { InputError, quoted } from '../inputError';
-import { plainWord } from '../tables/columns';
+import type { HeldPermit } from '@bjnav/core/rules';
+import { InputError } from '../inputError';
 import { readDate } from '../tables/readDate';
+import { wordReader } from '../tables/readWord';
 
-const PERMIT_TYPES = new Map<string, PermitType>([
-  ['withinsixring', 'withinSixRing'],
-  ['六环内', 'withinSixRing'],
-  ['sixring', 'sixRing'],
-  ['六环外', 'sixRing'],
-]);
+const readPermitType = wordReader({ withinSixRing: ['inner', '六环内'], sixRing: ['outer', '六环外'] });
 
 /** Reads `TYPE:FROM:TO`, with `:simulated` after it for a permit from the demo's stand-in. */
 export function readPermit(text: string): HeldPermit {
   const [typeName, first, last, ...marks] = text.normalize('NFKC').split(':');
-  const type = PERMIT_TYPES.get(plainWord(typeName));
-  if (!type) throw new InputError(`${quoted(typeName)} is not a permit type. Use withinSixRing or sixRing.`);
+  const type = readPermitType(typeName);
   const simulated = marks.join() === 'simulated';
   if (!last || (marks.length > 0 && !simulated)) {
     throw new InputError('Write a permit as its type and dates, such as withinSixRing:2027-01-04:2027-01-10.');

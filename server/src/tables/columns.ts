@@ -1,4 +1,5 @@
 import { InputError, quoted } from '../inputError';
+import { wordFinder } from './readWord';
 
 export interface Column {
   /** Other names that people and programs give it. */
@@ -7,23 +8,12 @@ export interface Column {
 }
 export type Columns<Name extends string> = Readonly<Record<Name, Column>>;
 
-/** Reduces `Valid From`, `valid_from` and `ＶａｌｉｄＦｒｏｍ` to one spelling. */
-export const plainWord = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-
 export const columnNames = <Name extends string>(columns: Columns<Name>): Name[] => Object.keys(columns) as Name[];
 
 /** Makes the function that finds the column which a heading stands for. */
 export function columnFinder<Name extends string>(columns: Columns<Name>): (heading: string) => Name | undefined {
-  const names = new Map(
-    columnNames(columns).flatMap((name) =>
-      [name, ...(columns[name].aliases ?? [])].map((spelling) => [plainWord(spelling), name] as const),
-    ),
-  );
-  return (heading) => names.get(plainWord(heading));
+  const aliases = columnNames(columns).map((name) => [name, columns[name].aliases ?? []]);
+  return wordFinder<Name>(Object.fromEntries(aliases));
 }
 
 /** Refuses two headings for one column, since either might be the one that was meant. */

@@ -1,7 +1,7 @@
 import type { MappedCamera, MapPack } from '@bjnav/atlas/pack';
 import type { Bilingual } from '@bjnav/core/rules';
-import type { PointDraft } from '../store';
-import { draftPoint } from './draft';
+import type { PointDraft } from '../draft';
+import { derivedPoint } from './derivedPoint';
 import { asSample } from './samples';
 
 const TITLES: Record<MappedCamera['enforces'], Bilingual> = {
@@ -16,7 +16,7 @@ function cameraPoint(camera: MappedCamera): PointDraft {
     zh: `${maxSpeedKmh ? `限速 ${maxSpeedKmh} 公里/小时。` : ''}位置来自 OpenStreetMap，可能已有变动。`,
     en: `${maxSpeedKmh ? `The limit is ${maxSpeedKmh} km/h. ` : ''}From OpenStreetMap; it may have changed since.`,
   };
-  return draftPoint({ source: 'osm', kind: 'camera', key: id, title: TITLES[enforces], text, at: camera, direction });
+  return derivedPoint({ source: 'osm', kind: 'camera', key: id, title: TITLES[enforces], text, at: camera, direction });
 }
 
 export function mappedCameras({ cameras, info }: MapPack): PointDraft[] {

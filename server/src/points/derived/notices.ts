@@ -1,12 +1,12 @@
 import { CENTRAL_BEIJING } from '@bjnav/core/geo';
-import { type Bilingual, type Calendar, rotationEnd } from '@bjnav/core/rules';
+import { formatDate, formatDay, weekdayName } from '@bjnav/core/phrases';
+import { type Bilingual, type Calendar, type Language, rotationEnd } from '@bjnav/core/rules';
 import { addDays } from '@bjnav/core/time';
-import type { PointDraft } from '../store';
-import { draftPoint } from './draft';
+import type { PointDraft } from '../draft';
+import { derivedPoint } from './derivedPoint';
 
 /** Drivers hear of a holiday or a special day this long before it starts. */
 const DAYS_OF_NOTICE = 3;
-const WEEKDAYS = { zh: ['周一', '周二', '周三', '周四', '周五'], en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri'] };
 
 interface Dates {
   from: string;
@@ -21,10 +21,10 @@ interface Notice {
   validTo: string | null;
 }
 
-const dated = ({ from, to }: Dates, { zh, en }: Bilingual): Bilingual =>
-  from === to
-    ? { zh: `${from}：${zh}`, en: `${from}: ${en}` }
-    : { zh: `${from} 至 ${to}：${zh}`, en: `${from} to ${to}: ${en}` };
+function dated({ from, to }: Dates, { zh, en }: Bilingual): Bilingual {
+  const days = (lang: Language): string[] => [...new Set([from, to])].map((date) => formatDay(date, lang));
+  return { zh: `${days('zh').join('至')}：${zh}`, en: `${days('en').join(' to ')}: ${en}` };
+}
 
 /** A notice that shows before its dates carries them in its title, so that a banner is never read as today's rule. */
 const announced = (key: string, dates: Dates, title: Bilingual, text: Bilingual): Notice => ({
@@ -36,14 +36,17 @@ const announced = (key: string, dates: Dates, title: Bilingual, text: Bilingual)
 });
 
 function rotationNotice(period: Calendar['rotation'][number]): Notice {
-  const week = (names: string[], and: string): string[] =>
-    period.tails.map((tails, day) => `${names[day]} ${tails.join(and) || '-'}`);
+  const week = (lang: Language, and: string): string[] =>
+    period.tails.map((tails, day) => `${weekdayName(day + 1, lang)} ${tails.join(and) || '-'}`);
   return {
     key: `rotation:${period.from}`,
-    title: { zh: `本轮尾号限行至 ${period.to}`, en: `This tail-number rotation runs to ${period.to}` },
+    title: {
+      zh: `本轮尾号轮换执行至${formatDay(period.to, 'zh')}`,
+      en: `This tail-number rotation runs to ${formatDay(period.to, 'en')}`,
+    },
     text: dated(period, {
-      zh: `工作日限行尾号为${week(WEEKDAYS.zh, ' 和 ').join('，')}。字母尾号按 0 计。`,
-      en: `the tails restricted on workdays are ${week(WEEKDAYS.en, ' and ').join(', ')}. A letter counts as 0.`,
+      zh: `工作日限行尾号为${week('zh', ' 和 ').join('，')}。字母尾号按 0 计。`,
+      en: `the tails restricted on workdays are ${week('en', ' and ').join(', ')}. A letter counts as 0.`,
     }),
     validFrom: period.from,
     validTo: period.to,
@@ -75,8 +78,8 @@ const unpublishedNotice = (lastDate: string): Notice => ({
   key: 'rotation:unpublished',
   title: { zh: '新一轮限行尾号尚未公布', en: 'The next tail-number rotation is not published yet' },
   text: {
-    zh: `现有的尾号轮换表到 ${lastDate} 为止。此后的限行尾号请查询北京交管部门的通告。`,
-    en: `The rotation on record ends on ${lastDate}. Check the traffic authority's notices for the tails after that.`,
+    zh: `现有的尾号轮换表到${formatDate(lastDate, 'zh')}为止。此后的限行尾号请查询北京交管部门的通告。`,
+    en: `The rotation on record ends on ${formatDate(lastDate, 'en')}. Check the traffic authority's notices for the tails after that.`,
   },
   validFrom: addDays(lastDate, 1),
   validTo: null,
@@ -89,5 +92,5 @@ export function calendarNotices(calendar: Calendar): PointDraft[] {
     ...calendar.holidays.map(holidayNotice),
     ...calendar.rotation.map(rotationNotice),
     ...(lastDate ? [unpublishedNotice(lastDate)] : []),
-  ].map((notice) => draftPoint({ ...notice, source: 'rules', kind: 'notice', at: CENTRAL_BEIJING }));
+  ].map((notice) => derivedPoint({ ...notice, source: 'rules', kind: 'notice', at: CENTRAL_BEIJING }));
 }

@@ -1,14 +1,11 @@
 import type { LatLng } from '@bjnav/core/geo';
 import type { Bilingual } from '@bjnav/core/rules';
-import type { PointDraft } from '../store';
-
-/** The first date of a point whose source gives none. */
-export const SINCE_ALWAYS = '2000-01-01';
+import { type PointDraft, rounded, SINCE_ALWAYS } from '../draft';
 
 type Terms = Pick<PointDraft, 'activeHours' | 'appliesTo' | 'validFrom' | 'validTo' | 'ruleId' | 'direction'>;
 
-interface Essentials extends Pick<PointDraft, 'source' | 'kind'> {
-  /** Tells the point from the others of its source. */
+export interface PointFacts extends Pick<PointDraft, 'source' | 'kind'>, Partial<Terms> {
+  /** Tells the point from the others of its source, and is the same on the next map. */
   key: string;
   title: Bilingual;
   text: Bilingual;
@@ -16,15 +13,14 @@ interface Essentials extends Pick<PointDraft, 'source' | 'kind'> {
 }
 
 /** A point that binds everyone, always and in every direction, unless its terms say less. */
-export const draftPoint = ({ source, key, title, text, at, ...terms }: Essentials & Partial<Terms>): PointDraft => ({
+export const derivedPoint = ({ source, key, title, text, at, ...terms }: PointFacts): PointDraft => ({
   id: `${source}:${key}`,
   source,
   title: title.zh,
   titleEn: title.en,
   rule: text.zh,
   ruleEn: text.en,
-  lat: at.lat,
-  lng: at.lng,
+  ...rounded(at),
   activeHours: null,
   appliesTo: [],
   validFrom: SINCE_ALWAYS,

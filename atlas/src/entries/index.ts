@@ -1,0 +1,2 @@
+export * from './findEntries';
+export * from './nearestMainRoad';
