@@ -16,8 +16,8 @@ const WORST_ACCURACY_M = 80;
 const WORST_TUNNEL_ACCURACY_M = 30;
 
 /** With no sky a phone falls back on masts and Wi-Fi, whose positions are worse than the estimate. */
-export function isTooVague({ route }: Course, { phase, traveledM }: Guidance, fix: Fix): boolean {
-  const underground = phase === 'following' && spanAt(route.tunnels, traveledM) !== null;
+export function isTooVague({ route }: Course, { phase, signal, confirmedM }: Guidance, fix: Fix): boolean {
+  const underground = phase === 'following' && signal !== 'lost' && spanAt(route.tunnels, confirmedM, MOUTH_M) !== null;
   return accuracyOf(fix) > (underground ? WORST_TUNNEL_ACCURACY_M : WORST_ACCURACY_M);
 }
 

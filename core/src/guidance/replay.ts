@@ -1,6 +1,7 @@
 import type { Course } from './course';
 import type { Fix } from './fix';
-import { guide, startGuidance } from './guide';
+import { guide } from './guide';
+import { startGuidance } from './start';
 import type { GuidanceStep } from './state';
 
 export const TICK_MS = 1000;

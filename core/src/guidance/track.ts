@@ -72,7 +72,7 @@ export function observe({ motion, doubted }: Track, fix: Fix): Track {
   const silence = (doubted.at(0) ?? fix).atMs - motion.fix.atMs > SILENCE_MS + motion.intervalMs;
   if (!silence && canFollow(motion.fix, fix, knownSpeed)) return believe(motion, fix);
   const witness = doubted.at(-1);
-  if (witness && (doubted.length >= MOST_DOUBTED || (silence && canFollow(witness, fix, knownSpeed)))) {
+  if (witness && (doubted.length >= MOST_DOUBTED || (silence && canFollow(witness, fix, fix.speed ?? TOP_SPEED)))) {
     return believe(motion, fix, witness);
   }
   return { motion, doubted: [...doubted, fix] };

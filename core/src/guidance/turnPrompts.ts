@@ -87,12 +87,12 @@ export function turnCue(course: Course, { traveledM, track, voice }: Guidance): 
   const stageSaid = voice.maneuver === maneuver ? voice.stage : -1;
   if (stage <= stageSaid) return cue;
   const prompt = promptFor(maneuvers, maneuver, stage, aheadM, stageSaid >= FAR);
-  const news = prompt.maneuvers.some((index) => index > voice.mentioned);
+  const news = stageSaid >= FAR || prompt.maneuvers.some((index) => index > voice.mentioned);
   const fits = cue.roomMs >= speakingMs(prompt.text);
   const worthSaying = [
     voice.opening !== null || aheadM >= LONG_LEG_M,
     voice.opening !== null || fits,
-    aheadM >= NEAR_M || fits || (news && (speed < BRISK_SPEED || stage === lastStage)),
+    aheadM >= NEAR_M || (news && (fits || stage === lastStage)),
     news || aheadM >= speed,
   ];
   return worthSaying[stage] ? { ...cue, prompt } : cue;

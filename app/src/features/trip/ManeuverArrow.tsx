@@ -1,7 +1,7 @@
 import type { Maneuver, ManeuverType } from '@bjnav/core/api';
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Text } from 'react-native-svg';
-import { opacities, useColors, weights } from '@/theme';
+import { opacities, weights } from '@/theme';
 
 // Every figure here is in the drawing's own 48 units.
 const CANVAS = '0 0 48 48';
@@ -61,33 +61,32 @@ const DRAWINGS: Record<ManeuverType, Drawing> = {
   arrive: { solid: `M24 44 C24 44 10 29 10 19 A14 14 0 0 1 38 19 C38 29 24 44 24 44 Z ${circle(24, 19, 6.5)}` },
 };
 
-interface ManeuverArrowProps {
-  maneuver: Pick<Maneuver, 'type' | 'exitNumber'>;
+interface ManeuverArrowProps extends Pick<Maneuver, 'type' | 'exitNumber'> {
   size: number;
+  color: string;
 }
 
 /** Hidden from screen readers, since the instruction beside it says the same. */
-export function ManeuverArrow({ maneuver: { type, exitNumber }, size }: ManeuverArrowProps): ReactElement {
-  const { text: ink, textSoft } = useColors().navy;
+export function ManeuverArrow({ type, exitNumber, size, color }: ManeuverArrowProps): ReactElement {
   const { way, head, others, solid, mirrored } = DRAWINGS[type];
   return (
     <Svg aria-hidden testID={`arrow-${type}`} width={size} height={size} viewBox={CANVAS}>
       <G transform={mirrored ? MIRROR : undefined}>
-        {others && <Path {...ROAD} d={others} stroke={textSoft} opacity={opacities.disabled} />}
-        {way && <Path {...ROAD} d={way} stroke={ink} />}
-        {solid && <Path {...SOLID} d={solid} fill={ink} stroke={ink} />}
+        {others && <Path {...ROAD} d={others} stroke={color} opacity={opacities.disabled} />}
+        {way && <Path {...ROAD} d={way} stroke={color} />}
+        {solid && <Path {...SOLID} d={solid} fill={color} stroke={color} />}
         {head && (
           <Path
             {...SOLID}
             d={HEAD}
-            fill={ink}
-            stroke={ink}
+            fill={color}
+            stroke={color}
             transform={`translate(${head[0]} ${head[1]}) rotate(${head[2]})`}
           />
         )}
       </G>
       {exitNumber !== undefined && (
-        <Text {...EXIT_NUMBER} {...weights.medium} fill={ink}>
+        <Text {...EXIT_NUMBER} {...weights.medium} fill={color}>
           {exitNumber}
         </Text>
       )}

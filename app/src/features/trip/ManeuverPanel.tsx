@@ -10,7 +10,7 @@ import { strings } from './strings';
 
 function Emblem({ headline }: { headline: Headline }): ReactElement {
   const { text } = useColors().navy;
-  if (headline.maneuver) return <ManeuverArrow maneuver={headline.maneuver} size={sizes.arrow} />;
+  if (headline.maneuver) return <ManeuverArrow {...headline.maneuver} size={sizes.arrow} color={text} />;
   if (headline.icon === 'busy') return <ActivityIndicator aria-hidden size="large" color={text} />;
   return <Icon name={headline.icon} size={sizes.target} color={text} />;
 }
@@ -38,6 +38,7 @@ function Instruction({ text, road }: { text: string; road: string | null }): Rea
 export function ManeuverPanel({ headline }: { headline: Headline }): ReactElement {
   const t = useStrings(strings);
   const styles = useStyles();
+  const { navy } = useColors();
   const { top } = useSafeAreaInsets();
   const { maneuver, title, text } = headline;
   return (
@@ -71,7 +72,7 @@ export function ManeuverPanel({ headline }: { headline: Headline }): ReactElemen
             {t.afterwards}
           </Text>
           <View>
-            <ManeuverArrow maneuver={headline.afterNext} size={sizes.iconLarge} />
+            <ManeuverArrow type={headline.afterNext.type} size={sizes.iconLarge} color={navy.text} />
           </View>
           <Text medium color="onNavy" numberOfLines={1} style={styles.words}>
             {headline.afterNext.instruction}
