@@ -5,7 +5,6 @@ import { api } from '@/services/api/base';
 import { reportCrash } from '@/services/crashReports';
 import { createDeviceStorage, type DeviceStorage } from '@/services/storage';
 import { localDataCleared } from './actions';
-import { listeners } from './listeners';
 import { createRootReducer, type RootState } from './rootReducer';
 
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
@@ -37,9 +36,7 @@ export function createStore(): OpenedStore {
     reducer: createRootReducer(storage),
     // These two checks would walk every vertex of a route on each position fix.
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false })
-        .prepend(listeners.middleware)
-        .concat(api.middleware, erasing(storage)),
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware, erasing(storage)),
   });
   const persistor = persistStore(store);
   const storeReady = new Promise<void>((resolve) => {

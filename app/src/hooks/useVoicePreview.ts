@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { PREVIEW_SENTENCE } from '@/features/voice/strings';
-import { speech, voiceList } from '@/services/speech';
+import { speech } from '@/services/speech';
 import type { SpeechStatus } from '@/services/speech/speaker';
 import { useAppActive } from './useAppActive';
 
@@ -14,10 +14,6 @@ function toggle(voiceId: string): void {
 export function useVoicePreview(): SpeechStatus & { toggle: (voiceId: string) => void } {
   const focused = useIsFocused();
   const active = useAppActive();
-  useEffect(() => {
-    if (!focused || !active) return;
-    void voiceList.refresh();
-    return speech.stopPreview;
-  }, [focused, active]);
+  useEffect(() => (focused && active ? speech.stopPreview : undefined), [focused, active]);
   return { ...useSyncExternalStore(speech.status.subscribe, speech.status.get), toggle };
 }

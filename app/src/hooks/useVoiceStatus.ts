@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useAppDispatch, useAppSelector } from '@/app/hooks';
 import { selectSettings, settingsChanged } from '@/features/settings/settingsSlice';
 import { type ChineseVoice, voiceInUse } from '@/features/voice/chineseVoices';
@@ -24,6 +24,8 @@ export function useVoiceStatus(): VoiceStatus {
   const { voiceId, voiceOff } = useAppSelector(selectSettings);
   const voices = useSyncExternalStore(voiceList.subscribe, voiceList.get);
   const failed = useSyncExternalStore(speech.status.subscribe, () => speech.status.get().failed);
+  useEffect(() => void voiceList.refresh(), []);
+
   const inUse = voices && voiceInUse(voices, voiceId);
   const trouble = voices && voiceTrouble(voices, voiceId, failed);
   const muted = voiceOff || (voices !== null && inUse === null);

@@ -15,7 +15,7 @@ export type RootRoutes = {
   Account: undefined;
   Feedback: { pointId?: string } | undefined;
   OfficialLink: undefined;
-  Permits: undefined;
+  Permits: { vehicleId?: string } | undefined;
   NewPermit: { vehicleId?: string } | undefined;
   PermitDetail: { applicationId: string };
 };

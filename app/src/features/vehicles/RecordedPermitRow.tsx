@@ -2,6 +2,7 @@ import { formatDay } from '@bjnav/core/phrases';
 import { type ReactElement, useState } from 'react';
 import { useAppDispatch } from '@/app/hooks';
 import { QuestionSheet, RoundButton, Row } from '@/components/ui';
+import { ReminderToggle } from '@/features/reminders/ReminderToggle';
 import { useLanguage, useStrings } from '@/i18n';
 import { strings } from './strings';
 import { type RecordedPermit, recordedPermitRemoved } from './vehiclesSlice';
@@ -31,6 +32,7 @@ export function RecordedPermitRow({ permit, today }: { permit: RecordedPermit; t
           <RoundButton kind="plain" icon="trash-outline" label={t.removePermit} onPress={() => setRemoving(true)} />
         }
       />
+      <ReminderToggle permitId={permit.id} />
       <QuestionSheet
         danger
         visible={removing}

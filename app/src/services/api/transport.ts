@@ -19,21 +19,11 @@ export interface ApiCall<T = unknown> extends Pick<AxiosRequestConfig, 'method' 
   headers?: Record<string, string>;
   /** Checks the reply, so that a captive portal's page or a newer server's shape never reaches a screen. */
   schema?: z.ZodType<T>;
-  /** Keeps a 401 or 403 from the refusal listeners, as for a wrong password. */
-  quiet?: boolean;
 }
 
 export const http = axios.create({ timeout: TIME_LIMIT_MS, transitional: { clarifyTimeoutError: true } });
 
 export const apiAddress = (path: string): string => `${serverOrigin() ?? ''}${path}`;
-
-const refusalListeners = new Set<(failure: Failure) => void>();
-
-/** Calls the listener on each 401 and 403, until the returned function is called. */
-export function onRefusal(listener: (failure: Failure) => void): () => void {
-  refusalListeners.add(listener);
-  return () => refusalListeners.delete(listener);
-}
 
 function failureOf(error: unknown): Failure {
   if (!isAxiosError(error)) return toFailure(error);
@@ -46,7 +36,7 @@ function failureOf(error: unknown): Failure {
 }
 
 /** The one way to the server. It throws only `Failure`. */
-export async function callApi<T = unknown>({ schema, quiet, headers, ...request }: ApiCall<T>): Promise<T> {
+export async function callApi<T = unknown>({ schema, headers, ...request }: ApiCall<T>): Promise<T> {
   try {
     const baseURL = serverOrigin();
     if (!baseURL) throw new Failure('misconfigured');
@@ -58,9 +48,6 @@ export async function callApi<T = unknown>({ schema, quiet, headers, ...request 
     if (!reply.success) throw new Failure('badReply');
     return reply.data;
   } catch (error) {
-    const failure = failureOf(error);
-    const refused = failure.kind === 'unauthorized' || failure.kind === 'forbidden';
-    if (refused && !quiet) refusalListeners.forEach((listener) => listener(failure));
-    throw failure;
+    throw failureOf(error);
   }
 }
