@@ -2,7 +2,9 @@ import type { LatLng } from '@bjnav/core/geo';
 import { type MapFeature, type RoadGraph, StringTableBuilder, type Tags, UNITS_PER_DEGREE } from '../pack';
 import { addressLines } from './build/addressLines';
 import { characterTables } from './build/characterTables';
+import { withEverydayNames } from './build/everydayNames';
 import { keysOf } from './build/keysOf';
+import { learnShortNames } from './build/learnShortNames';
 import { mergeDuplicates } from './build/mergeDuplicates';
 import { packKeys } from './build/packKeys';
 import { rankByProminence } from './build/prominence';
@@ -33,7 +35,8 @@ function idClaimer(): (name: string, at: LatLng) => number {
 export function buildPlaceIndex(features: readonly MapFeature[], roads: RoadGraph): PlaceIndex {
   const roadSpots = spotsAlong(roads);
   const mapped = features.flatMap((feature) => readPlace(feature) ?? []);
-  const ranked = rankByProminence(mergeDuplicates([...mapped, ...roadPlaces(roads, roadSpots)]));
+  const distinct = mergeDuplicates([...mapped, ...roadPlaces(roads, roadSpots)]);
+  const ranked = rankByProminence(learnShortNames(distinct).map(withEverydayNames));
   const places = ranked.map(({ place }) => place);
 
   const tree = packPointTree(places);

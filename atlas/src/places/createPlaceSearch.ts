@@ -20,10 +20,10 @@ const NEARBY_M = 500;
 const coordinates = ({ lat, lng }: LatLng): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 export function createPlaceSearch({ places: index }: Pick<MapPack, 'places'>): PlaceSearch {
-  const nearestPlace = openPointTree(index.tree);
+  const tree = openPointTree(index.tree);
 
   function labelAt(at: LatLng, lang: Language): string {
-    const place = nearestPlace(at, NEARBY_M);
+    const place = tree.nearest(at, NEARBY_M);
     if (place === undefined) return coordinates(at);
     const name = nameOf(index, place, lang);
     if (distanceM(at, positionOf(index, place)) <= SAME_SPOT_M) return name;

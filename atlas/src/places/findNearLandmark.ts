@@ -9,7 +9,7 @@ const LONGEST_LANDMARK_PIECES = 10;
 const NEIGHBOURHOOD_M = 2000;
 const FOR_EACH_CHARACTER = 3;
 const NEARBY_COST = 35;
-const LANDMARK_ALONE_COST = 55;
+const LANDMARK_ALONE_COST = 75;
 
 interface Split {
   landmark: string;
@@ -43,9 +43,6 @@ export function findNearLandmark(index: PlaceIndex, words: readonly string[], fo
   const reachM = index.spanM[best.place] + NEIGHBOURHOOD_M;
   const nearby = new Shortlist(index, { at: positionOf(index, best.place), points: 24, halfM: reachM / 3, reachM });
   if (best.rest.length > 1) scanKeys(index.keys, best.rest, inOnePiece, nearby, NEARBY_COST);
-  const isMostOfQuery = 3 * best.landmark.length >= 2 * best.rest.length;
-  return [
-    ...nearby.candidates,
-    ...(isMostOfQuery ? [{ place: best.place, score: best.score - LANDMARK_ALONE_COST }] : []),
-  ];
+  const isSure = best.landmark.length > 2 || nearby.candidates.length > 0;
+  return [...nearby.candidates, ...(isSure ? [{ place: best.place, score: best.score - LANDMARK_ALONE_COST }] : [])];
 }

@@ -5,8 +5,8 @@ export interface Matcher {
   /** How well `typed` fits the key when read from `at` in the keys' text on; 0 when it does not. */
   fit(keys: KeyIndex, key: number, at: number, typed: string): number;
   bestFit: number;
-  /** Whether the second letter typed may differ from the key's. */
-  anySecondLetter?: boolean;
+  /** How many of the first characters typed must stand in the key just as they are. */
+  literalLength(typed: string): number;
 }
 
 export const WHOLE_FIT = 100;
@@ -49,6 +49,7 @@ function placement(keys: KeyIndex, key: number, at: number, end: number, length:
 
 /** The whole name, or all of the part that people say: 天坛 for 天坛公园. */
 export const inFull: Matcher = {
+  literalLength: (typed) => typed.length,
   bestFit: WHOLE_FIT,
   fit(keys, key, at, typed) {
     const start = keys.start[key];
@@ -62,6 +63,7 @@ export const inFull: Matcher = {
 
 /** An unbroken piece of the name. */
 export const inOnePiece: Matcher = {
+  literalLength: (typed) => typed.length,
   bestFit: WHOLE_FIT,
   fit(keys, key, at, typed) {
     if (sharedLength(keys, at, keys.start[key + 1], typed, 0) < typed.length) return 0;
@@ -71,6 +73,7 @@ export const inOnePiece: Matcher = {
 
 /** Some of the name's units in order, which is how most short names are made: 北师大, beishida. */
 export const withGaps: Matcher = {
+  literalLength: (typed) => (/^[a-z]{2}/.test(typed) ? 2 : 1),
   bestFit: SCATTERED_FIT + FOR_COVERAGE + FOR_OPENING + FOR_CLOSING,
   fit(keys, key, at, typed) {
     if (keys.form[key] > KeyForm.otherName || (isLetter(typed.charCodeAt(0)) && !opens(keys, key, at))) return 0;
@@ -110,7 +113,7 @@ function endOfOpenings(keys: KeyIndex, at: number, keyEnd: number, typed: string
 /** Initials mixed with whole syllables, as on a pinyin keyboard: zgcun, chygongyuan. */
 export const clipped: Matcher = {
   bestFit: withGaps.bestFit,
-  anySecondLetter: true,
+  literalLength: () => 1,
   fit(keys, key, at, typed) {
     const end = opens(keys, key, at) ? endOfOpenings(keys, at, keys.start[key + 1], typed, 0) : 0;
     return end && SCATTERED_FIT + placement(keys, key, at, end, end - at);
@@ -129,6 +132,7 @@ function holds(keys: KeyIndex, key: number, word: string): boolean {
 export function inAnyOrder(words: readonly string[]): Matcher {
   const length = words.join('').length;
   return {
+    literalLength: (typed) => typed.length,
     bestFit: PART_FIT + FOR_COVERAGE,
     fit(keys, key, at, typed) {
       const keyEnd = keys.start[key + 1];

@@ -17,21 +17,32 @@ const FORM_COSTS: Record<number, number> = {
   [KeyForm.category]: 0,
 };
 
+// Two letters, or letters read loosely, fit so many keys that only a well-known place can be meant.
+const WELL_KNOWN_POSTINGS = 3000;
+
 /** Offers the shortlist every place with a key that the text fits, less `cost`. Says whether any did. */
 export function scanKeys(keys: KeyIndex, typed: string, matcher: Matcher, shortlist: Shortlist, cost = 0): boolean {
-  const { bucketStart, postings } = keys;
+  const { bucketStart, postings, start, text, place } = keys;
   const first = typed.charCodeAt(0);
-  const isOpenEnded = isLetter(first) && (typed.length === 1 || matcher.anySecondLetter);
-  const firstBucket = bucketOf(first, isOpenEnded ? 0 : typed.charCodeAt(1));
+  const literal = matcher.literalLength(typed);
+  const lastLiteral = typed.charCodeAt(literal - 1);
+  const firstBucket = bucketOf(first, literal > 1 ? typed.charCodeAt(1) : 0);
+  const endBucket = firstBucket + (isLetter(first) && literal === 1 ? BUCKETS_PER_LETTER : 1);
+  const isVague = isLetter(first) && literal <= 2;
+  const share = isVague ? Math.min(1, WELL_KNOWN_POSTINGS / (bucketStart[endBucket] - bucketStart[firstBucket])) : 1;
+
   let found = false;
-  for (let bucket = firstBucket; bucket < firstBucket + (isOpenEnded ? BUCKETS_PER_LETTER : 1); bucket++) {
-    for (let i = bucketStart[bucket]; i < bucketStart[bucket + 1]; i++) {
+  for (let bucket = firstBucket; bucket < endBucket; bucket++) {
+    const end = bucketStart[bucket] + Math.ceil(share * (bucketStart[bucket + 1] - bucketStart[bucket]));
+    for (let i = bucketStart[bucket]; i < end; i++) {
       const key = postings[i] >>> OFFSET_BITS;
-      if (!shortlist.couldTake(keys.place[key], matcher.bestFit - cost)) break;
-      const fit = matcher.fit(keys, key, keys.start[key] + (postings[i] & MAX_KEY_LENGTH), typed);
+      const at = start[key] + (postings[i] & MAX_KEY_LENGTH);
+      if (text[at + literal - 1] !== lastLiteral) continue;
+      if (!shortlist.couldTake(place[key], matcher.bestFit - cost)) break;
+      const fit = matcher.fit(keys, key, at, typed);
       if (fit === 0) continue;
       found = true;
-      shortlist.offer(keys.place[key], fit - cost - FORM_COSTS[keys.form[key]]);
+      shortlist.offer(place[key], fit - cost - FORM_COSTS[keys.form[key]]);
     }
   }
   return found;

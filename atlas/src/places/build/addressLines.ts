@@ -54,15 +54,15 @@ function districtFinder(features: readonly MapFeature[]): (place: Place) => Bili
 /** `地铁站 · 朝阳区 · 三环沿线 · 近建国路`. A neighbour is added where no road is near, or a namesake has the same line. */
 export function addressLines(
   places: readonly Place[],
-  nearestPlace: PointTree,
+  placeTree: PointTree,
   map: { features: readonly MapFeature[]; roads: RoadGraph; roadSpots: readonly RoadSpot[] },
 ): Bilingual[] {
   const districtOf = districtFinder(map.features);
   const bandOf = bandFinder(map.roads);
-  const nearestSpot = openPointTree(packPointTree(map.roadSpots));
+  const spotTree = openPointTree(packPointTree(map.roadSpots));
 
   const lines = places.map((place) => {
-    const spot: RoadSpot | undefined = map.roadSpots[nearestSpot(place, FARTHEST_HINT_M) ?? -1];
+    const spot: RoadSpot | undefined = map.roadSpots[spotTree.nearest(place, FARTHEST_HINT_M) ?? -1];
     const isRoadside = spot && spot.name.zh !== place.name && distanceM(place, spot) <= ROADSIDE_M;
     const street = place.street ? asSigned(place.street) : isRoadside && near(spot.name);
     const whereabouts = place.kind === KINDS.district ? [] : [districtOf(place), spot && bandOf(spot.segment), street];
@@ -78,7 +78,7 @@ export function addressLines(
   for (const alike of groupBy(lines, ({ place, parts }) => place.name + joined(parts, 'zh')).values()) {
     for (const { place, parts, isVague } of alike) {
       if (alike.length === 1 && !isVague) continue;
-      const neighbour = nearestPlace(place, FARTHEST_HINT_M, (other) => {
+      const neighbour = placeTree.nearest(place, FARTHEST_HINT_M, (other) => {
         const { name, kind } = places[other];
         return kind.weight >= KINDS.housing.weight && kind !== KINDS.road && name !== place.name;
       });

@@ -13,7 +13,7 @@ const NICKNAMES = new Map(
     中国人民革命军事博物馆: ['军博'],
     首都博物馆: ['首博'],
     故宫博物院: ['紫禁城'],
-    中央电视台总部大楼: ['大裤衩'],
+    中央电视台总部: ['大裤衩'],
     中信大厦: ['中国尊'],
     工人体育场: ['工体'],
     首都体育馆: ['首体'],
@@ -30,6 +30,7 @@ const NICKNAMES = new Map(
     中国人民解放军总医院: ['301医院'],
     北京首都国际机场: ['PEK'],
     北京大兴国际机场: ['PKX'],
+    首都机场高速公路: ['机场高速'],
   }),
 );
 
@@ -37,7 +38,7 @@ const digit = (numeral: string): number => '一二三四五六七八九'.indexOf
 
 /** The regular ways in which a formal name is shortened. Each works on what the ones before it made. */
 const SHORTENINGS: ((name: string) => string)[] = [
-  (name) => name.replace('国际机场', '机场'),
+  (name) => name.replace('国际机场', '机场').replace('科学技术', '科技'),
   (name) => name.replace(/(\d|[一二三四])号航站楼/, 'T$1航站楼'),
   (name) => name.replace(/^北京大学第(.)医院/, '北医$1院'),
   (name) => name.replace(/^北京大学(?=.)/, '北大').replace(/^中国人民大学(?=.)/, '人大'),
@@ -49,14 +50,14 @@ const SHORTENINGS: ((name: string) => string)[] = [
       (_, tens = '一', ones = '〇') => `${digit(tens)}${digit(ones)}`,
     ),
 ];
-const MAY_BE_SHORTENED = /机场|航站楼|[大中小]学|十/;
+const MAY_BE_SHORTENED = /机场|航站楼|[大中小科]学|十/;
 
-const nicknamesOf = (name: string): string[] => NICKNAMES.get(name) ?? NICKNAMES.get(name.replace(/^北京/, '')) ?? [];
+const nicknamesOf = (name: string): string[] =>
+  NICKNAMES.get(name) ?? NICKNAMES.get(name.replace(/^北京|大楼$/g, '')) ?? [];
 
 export const hasNickname = (name: string): boolean => nicknamesOf(name).length > 0;
 
-/** Names that people use for the place and the map may not list. */
-export function everydayNames({ name, kind }: Place): string[] {
+function everydayNames({ name, kind }: Place): string[] {
   const names = [...nicknamesOf(name)];
   if (MAY_BE_SHORTENED.test(name)) {
     let short = name;
@@ -66,5 +67,12 @@ export function everydayNames({ name, kind }: Place): string[] {
   if (kind === KINDS.subwayStation) names.push(`${stem}站`, `${name}地铁站`);
   if (kind === KINDS.railwayStation || (kind === KINDS.subwayStation && stem !== name))
     names.push(`${stem}站`, `${stem}火车站`);
+  if (kind === KINDS.district) names.push(name.replace(/(?<=..)[区市]$/, ''));
   return names;
 }
+
+/** Adds the names that people use for the place and the map may not list. */
+export const withEverydayNames = (place: Place): Place => ({
+  ...place,
+  otherNames: [...place.otherNames, ...everydayNames(place)],
+});

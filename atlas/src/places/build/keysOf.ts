@@ -1,6 +1,5 @@
 import { foldUnit, hasHan, unitsOf } from '../fold';
 import { type CharacterTables, KeyForm } from '../placeIndex';
-import { everydayNames } from './everydayNames';
 import { coreOf } from './nameParts';
 import type { Place } from './place';
 import { spellUnits } from './spelling';
@@ -31,7 +30,7 @@ function keysOfName(characters: CharacterTables, name: string, form: number): Ke
 /** Every way to type the place. */
 export function keysOf(characters: CharacterTables, place: Place): Key[] {
   const { name, nameEn, otherNames, street, kind } = place;
-  const names = new Set([name, nameEn, ...otherNames, street, ...everydayNames(place)]);
+  const names = new Set([name, nameEn, ...otherNames, street]);
   names.delete('');
   return [
     ...[...names].flatMap((text) =>

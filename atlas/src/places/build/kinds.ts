@@ -36,7 +36,7 @@ export const KINDS = {
   village: kind('村庄', 'Village', 10, 800),
   locality: kind('地名', 'Locality', 10, 800),
   road: kind('道路', 'Road', 8, 1500),
-  coachStation: kind('公交客运站', 'Bus station', 9, 300),
+  coachStation: kind('车站', 'Station', 7, 300),
   school: kind('学校', 'School', 9, 200),
   government: kind('机关', 'Public office', 9, 200),
   businessArea: kind('商务区', 'Business area', 9, 300),
@@ -60,3 +60,15 @@ export const KINDS = {
   busStop: kind('公交站', 'Bus stop', 1, 800),
   other: kind('地点', 'Place', 2, 150),
 };
+
+/** Kinds that other places are named after. */
+export const LANDMARK_KINDS = new Set([
+  KINDS.airport,
+  KINDS.university,
+  KINDS.sight,
+  KINDS.museum,
+  KINDS.hospital,
+  KINDS.venue,
+]);
+
+export const STATION_KINDS = new Set([KINDS.railwayStation, KINDS.subwayStation, KINDS.coachStation, KINDS.busStop]);

@@ -71,6 +71,7 @@ export const isDistrict = (tags: Tags): boolean => tags.boundary === 'administra
 
 export function readKind(tags: Tags): Kind | null {
   if (isDistrict(tags)) return KINDS.district;
+  if (tags.railway === 'station' && /在建|预留|规划|废弃/.test(tags.name ?? '')) return KINDS.other;
   if (tags.railway === 'station' && tags.subway === 'yes' && tags.train !== 'yes') return KINDS.subwayStation;
   const fitting = TESTS.find(({ key, values }) => {
     const value = tags[key];

@@ -4,11 +4,7 @@ import type { FeatureGeometry, MapFeature } from '../../pack';
 import type { Place } from './place';
 import { readKind } from './readKind';
 
-const OTHER_NAME_TAGS = ['short_name', 'alt_name', 'official_name', 'loc_name', 'old_name', 'brand'].flatMap((key) => [
-  key,
-  `${key}:zh`,
-  `${key}:en`,
-]);
+const NAME_TAG = /^(?:(?:(?:short|alt|official|loc|old)_)?name|brand)(?::zh|:zh-Hans|:en)?$/;
 const FOR_A_WIKI_PAGE = 5;
 const MOST_FOR_SIZE = 6;
 
@@ -43,7 +39,7 @@ export function readPlace({ tags, geometry }: MapFeature): Place | null {
     nameEn,
     kind,
     otherNames: Object.keys(tags)
-      .filter((key) => OTHER_NAME_TAGS.includes(key))
+      .filter((key) => NAME_TAG.test(key) && tags[key] !== name)
       .flatMap((key) => tags[key]?.split(/[;；]/) ?? []),
     street: number && tags['addr:street'] ? cleanNames({ name: tags['addr:street'] }).name + number : '',
     standing:

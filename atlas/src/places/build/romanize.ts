@@ -2,6 +2,7 @@ import { ringName } from '@bjnav/core/phrases';
 import { RINGS } from '@bjnav/core/rules';
 import type { Tags } from '../../pack';
 import { hasHan, unitsOf } from '../fold';
+import { memoized } from './memoized';
 import { spellUnits } from './spelling';
 
 const PARTS: Tags = { 东: 'East', 南: 'South', 西: 'West', 北: 'North', 中: 'Middle' };
@@ -44,8 +45,7 @@ function asWord(text: string): string {
   return word.replace(/([a-z])([A-Z\d])/g, '$1 $2').replace(/(?:^| )[a-z]/g, (first) => first.toUpperCase());
 }
 
-/** An English name for a road that the map names in Chinese only: `Zhongguancun East Road`, `North 4th Ring Road West`. */
-export function romanize(name: string): string {
+function translate(name: string): string {
   if (!hasHan(name)) return '';
   if (/..辅[路道]$/.test(name)) return `${romanize(name.slice(0, -2)) || name.slice(0, -2)} service road`;
   const [, side = '', ringText, section = ''] = RING.exec(name) ?? [];
@@ -56,3 +56,6 @@ export function romanize(name: string): string {
     : [STEMS[stem] ?? asWord(stem), PARTS[part], KIND_WORDS[kind]];
   return words.filter(Boolean).join(' ');
 }
+
+/** An English name for a road that the map names in Chinese only: `Zhongguancun East Road`, `North 4th Ring Road West`. */
+export const romanize = memoized(translate);

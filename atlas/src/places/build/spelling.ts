@@ -1,5 +1,6 @@
 import { pinyin } from 'pinyin-pro';
 import { unitsOf } from '../fold';
+import { memoized } from './memoized';
 
 /** How characters with several readings are mostly read in Beijing's place names: 十里堡, 京藏高速, 大栅栏. */
 const LOCAL_READINGS = new Map(
@@ -18,17 +19,11 @@ const LOCAL_READINGS = new Map(
   }),
 );
 
-const spellings = new Map<string, { plain: string; typed: string }>();
-
 /** Without its tone. A keyboard has v for ü. */
-function spell(toned: string): { plain: string; typed: string } {
-  let spelling = spellings.get(toned);
-  if (!spelling) {
-    spelling = { plain: unitsOf(toned).join(''), typed: unitsOf(toned.replace(/[üǖǘǚǜ]/, 'v')).join('') };
-    spellings.set(toned, spelling);
-  }
-  return spelling;
-}
+const spell = memoized((toned) => ({
+  plain: unitsOf(toned).join(''),
+  typed: unitsOf(toned.replace(/[üǖǘǚǜ]/, 'v')).join(''),
+}));
 
 /** A syllable for each Chinese unit, as the dictionary has it and as it is read here. Other units stay as they are. */
 export function spellUnits(units: readonly string[]): { dictionary: string[]; local: string[] } {
