@@ -20,6 +20,7 @@ export const MANDARIN = {
   start: '开始导航',
   resume: '继续导航',
   reroute: '已重新规划路线',
+  detour: '原路线可能遇到限行，已重新规划',
   rejoined: '已回到路线',
   offRoute: '已偏离路线，正在重新规划',
   noRoute: {

@@ -8,7 +8,8 @@ import { openingVoice } from './voice';
 
 const VOUCHED_M = 1000;
 
-export type Opening = 'start' | 'resume' | 'reroute';
+/** `detour` is a reroute for a ban that came up on the way. */
+export type Opening = 'start' | 'resume' | 'reroute' | 'detour';
 
 interface StartOptions {
   opening?: Opening;

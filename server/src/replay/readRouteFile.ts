@@ -6,6 +6,8 @@ import { z } from 'zod';
 import { InputError } from '../inputError';
 
 const MAX_LENGTH_M = 2_000_000;
+const LENGTH_SLACK = 0.1;
+const LENGTH_SLACK_M = 10;
 
 const ascends = (values: readonly number[]): boolean => values.every((value, i) => value >= (values[i - 1] ?? 0));
 
@@ -66,6 +68,9 @@ export function readRouteFile(text: string, departMs: number): GuidedRoute {
     throw new InputError(`It is not a route. ${path.join('.') || 'The file'}: ${message}.`);
   }
   const { alongM, lengthM } = measureLine(route.polyline);
+  if (Math.abs(route.distanceM - lengthM) > LENGTH_SLACK_M + LENGTH_SLACK * lengthM) {
+    throw new InputError(`distanceM is ${route.distanceM}, but the polyline is ${Math.round(lengthM)} m long.`);
+  }
   return {
     ...route,
     end: { label: '', ...(route.end ?? toLatLng(route.polyline[route.polyline.length - 1])) },

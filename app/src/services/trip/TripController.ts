@@ -145,14 +145,14 @@ export class TripController {
   private adopt(route: Route, reason: Replanning['reason']): void {
     const { atMs, track, traveledM } = this.guidance;
     this.earlierRoutesM += traveledM;
-    this.banUnanswered = false;
     this.plan = { ...this.plan, route };
     this.course = prepareCourse(route);
     this.guidance = startGuidance(this.course, atMs, {
-      opening: 'reroute',
+      opening: this.banUnanswered ? 'detour' : 'reroute',
       track,
       roadVouchedFor: reason === 'driver',
     });
+    this.banUnanswered = false;
     saveTrip(this.plan);
     this.take([{ type: 'tick', atMs }]);
   }
