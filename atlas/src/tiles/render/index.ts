@@ -1,0 +1,34 @@
+import { TILE_PIXELS, TILE_POINTS, type TileAddress } from '@bjnav/core/tiles';
+import { createCanvas } from '@napi-rs/canvas';
+import type { Basemap } from '../basemap';
+import { figuresIn, tileBox, widen } from '../figures';
+import { createLabeller } from '../labels/createLabeller';
+import { LAND, SHAPE_REACH } from '../shapeStyles';
+import { paintLabels } from './paintLabels';
+import { paintShapes } from './paintShapes';
+
+const WEBP_QUALITY = 80;
+
+/** Draws any tile as WebP. It blocks for tens of milliseconds, so a server calls it in a worker. */
+export function createTileRenderer({ shapes, names }: Basemap): (tile: TileAddress) => Uint8Array {
+  const labelsIn = createLabeller(names);
+  const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
+  const pen = canvas.getContext('2d');
+  let bareLand: Uint8Array | undefined;
+
+  return (tile) => {
+    const ids = figuresIn(shapes, tile.z, widen(tileBox(tile.x, tile.y), SHAPE_REACH));
+    const labels = labelsIn(tile);
+    function draw(): Uint8Array {
+      pen.reset();
+      pen.scale(TILE_PIXELS / TILE_POINTS, TILE_PIXELS / TILE_POINTS);
+      pen.lineJoin = 'round';
+      pen.fillStyle = LAND;
+      pen.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
+      paintShapes(pen, shapes, ids, tile);
+      paintLabels(pen, labels, tile);
+      return canvas.encodeSync('webp', WEBP_QUALITY);
+    }
+    return ids.length + labels.length > 0 ? draw() : (bareLand ??= draw());
+  };
+}
