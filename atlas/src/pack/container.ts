@@ -4,6 +4,8 @@ import type { MapPack } from './mapPack';
 /** Raise it whenever the importer's output changes; a server then rebuilds an older pack from its extract. */
 export const PACK_FORMAT = 1;
 
+export const SAMPLE_MAP_ID = `sample-${PACK_FORMAT}`;
+
 // Layout: four 32-bit words (magic, format, header length, total length), a JSON header, then the arrays.
 const MAGIC = 0x504e4a42;
 const PREFIX_BYTES = 16;

@@ -1,0 +1,2 @@
+/** A fault in the extract, worded for the operator. */
+export class ImportError extends Error {}

@@ -1,0 +1,3 @@
+export * from './asciiMap';
+export * from './beijingRulebook';
+export * from './encodePbf';
