@@ -33,7 +33,9 @@ export const lightColors = {
     neutral: { fill: '#EDF1F7', mark: '#5E5E5E', text: '#474D59' },
   },
   map: {
-    ground: '#F3F5F8',
+    ground: '#F1F3F7',
+    /** The ground, seen through. */
+    veil: 'rgba(241, 243, 247, 0.8)',
     chosen: '#3F6FF3',
     chosenEdge: '#2348B5',
     other: '#B4C4EE',
@@ -87,7 +89,8 @@ export const darkColors: Colors = {
   },
   map: {
     ...lightColors.map,
-    ground: '#141A27',
+    ground: '#16181B',
+    veil: 'rgba(13, 19, 32, 0.65)',
     chosen: '#5B87FF',
     other: '#566893',
     otherEdge: '#36446A',

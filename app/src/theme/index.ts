@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './makeStyles';
+export * from './map';
 export * from './metrics';
 export * from './typography';

@@ -1,3 +1,8 @@
+import { PixelRatio } from 'react-native';
+
+/** How much larger than usual the user has made text. */
+export const textScale = (): number => PixelRatio.getFontScale();
+
 /** Phones scale text by the system's setting themselves. */
 export const scalable = (points: number): number => points;
 

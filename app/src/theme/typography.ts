@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import type { TextStyle } from 'react-native';
-import { scalable, withSystemFallback } from './textUnits';
+import { scalable, textScale, withSystemFallback } from './textUnits';
 
 export const fontFiles = { Inter_400Regular, Inter_500Medium };
 
@@ -24,5 +24,8 @@ export const typography = {
   detail: face(14, 20, 'regular'),
   fine: face(12, 17, 'regular'),
 };
+
+/** At this size, decoration gives up its room to the words. */
+export const textIsLarge = (): boolean => textScale() >= 1.5;
 
 export type TextVariant = keyof typeof typography;

@@ -1,0 +1,1 @@
+export { PlatformMap as MapCanvas } from './platformMap/PlatformMap';

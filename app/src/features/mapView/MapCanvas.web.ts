@@ -1,0 +1,1 @@
+export { BrowserMap as MapCanvas } from './browser/BrowserMap';

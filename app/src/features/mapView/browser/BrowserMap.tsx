@@ -1,0 +1,77 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import type { Map as LibreMap } from 'maplibre-gl';
+import { type CSSProperties, type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { Note } from '@/components/ui';
+import { useStrings } from '@/i18n';
+import { spacing } from '@/theme';
+import type { CanvasProps } from '../canvas';
+import { carPicture, markerPicture } from '../pictures';
+import type { SceneCar } from '../scene';
+import { strings } from '../strings';
+import { CAR_IMPORTANCE, importanceOf, isTripEnd } from '../thinMarkers';
+import { useCamera } from '../useCamera';
+import { useGlidingCar } from '../useGlidingCar';
+import { Pin } from './Pin';
+import { useBrowserMap } from './useBrowserMap';
+import { useDrawing } from './useDrawing';
+import { useGestures } from './useGestures';
+
+const FILL: CSSProperties = { position: 'absolute', inset: 0, isolation: 'isolate' };
+
+function Car({ map, car }: { map: LibreMap; car: SceneCar }): ReactElement {
+  return <Pin {...useGlidingCar(car)} map={map} picture={carPicture(car)} testID="map-car" level={CAR_IMPORTANCE} />;
+}
+
+function Contents({ map, ...props }: CanvasProps & { map: LibreMap }): ReactElement {
+  const { scene, onMarkerPress } = props;
+  const t = useStrings(strings);
+  useEffect(() => map.getCanvas().setAttribute('aria-label', t.map), [map, t]);
+  useDrawing(map, props);
+  const movedByHand = useCamera(props, ({ focus, zoom, heading, padding }, { durationMs, linear }) =>
+    map.easeTo({
+      center: focus,
+      zoom,
+      bearing: heading,
+      padding,
+      duration: durationMs,
+      ...(linear && { easing: (share) => share }),
+    }),
+  );
+  useGestures(map, props, movedByHand);
+
+  return (
+    <>
+      {scene.markers.map((marker) => (
+        <Pin
+          key={marker.id}
+          {...marker}
+          map={map}
+          picture={markerPicture(marker)}
+          testID={`marker-${marker.kind}`}
+          level={importanceOf(marker)}
+          onPress={onMarkerPress && !isTripEnd(marker) ? () => onMarkerPress(marker.id) : undefined}
+        />
+      ))}
+      {scene.car && <Car map={map} car={scene.car} />}
+    </>
+  );
+}
+
+export function BrowserMap(props: CanvasProps): ReactElement {
+  const t = useStrings(strings);
+  const [map, attach] = useBrowserMap(props.viewport);
+  if (map === 'failed') {
+    return (
+      <View style={{ marginTop: props.scene.insets.top, padding: spacing.gutter }}>
+        <Note tone="caution" text={t.noGraphics} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <div ref={attach} style={FILL} />
+      {map && <Contents {...props} map={map} />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser takes its tiles from the server. */
+export const tileBundle = undefined;
