@@ -103,8 +103,11 @@ function pointItem({ point, alongM, passAt, binds, facesCar }: RoutePoint, wordi
   const { reasons } = strings[wording.lang];
   const { title, hours, text, vehicles } = pointWords(point, wording.rulebook, wording.lang);
   const spans = [{ fromM: alongM, toM: alongM }];
-  const forThisCar = binds ? reasons.appliesAs(vehicles) : reasons.exempt;
-  const bindingTone = point.kind === 'restriction' ? 'restricted' : 'info';
+  // A zone's entry is listed only when the route passes it by, since entering lists the zone instead.
+  const passedBy = point.source === 'rules' && point.ruleId !== null;
+  const applies = point.appliesTo.length > 0 ? reasons.appliesAs(vehicles) : reasons.applies;
+  const forThisCar = !binds ? reasons.exempt : passedBy ? reasons.passedBy : applies;
+  const bindingTone = point.kind === 'restriction' && !passedBy ? 'restricted' : 'info';
   return {
     id: point.id,
     spans,
@@ -121,13 +124,8 @@ function pointItem({ point, alongM, passAt, binds, facesCar }: RoutePoint, wordi
 /** Zones and points in driving order. A rule is listed once, however many stretches and entry points it has. */
 export function routeItems(route: Route, wording: Wording): RouteItem[] {
   const pieces = zonePieces(route);
-  const listedRules = new Set(pieces.map(({ ruleId }) => ruleId));
-  const items = zoneItems(route, pieces, wording);
-  for (const passed of route.points) {
-    const { ruleId } = passed.point;
-    if (ruleId !== null && listedRules.has(ruleId)) continue;
-    if (ruleId !== null) listedRules.add(ruleId);
-    items.push(pointItem(passed, wording));
-  }
-  return items.sort((a, b) => a.spans[0].fromM - b.spans[0].fromM);
+  const points = route.points
+    .filter(({ point }) => !pieces.some(({ ruleId }) => ruleId === point.ruleId))
+    .map((passed) => pointItem(passed, wording));
+  return [...zoneItems(route, pieces, wording), ...points].sort((a, b) => a.spans[0].fromM - b.spans[0].fromM);
 }

@@ -25,7 +25,7 @@ export function routeLines(routes: readonly Route[], chosen: Route, items: reado
     ...others.map(({ id, polyline }): SceneLine => ({ id, role: 'other', vertices: polyline })),
     { id: chosen.id, role: 'chosen', vertices: chosen.polyline },
     ...(['caution', 'restricted'] as const).flatMap((tone) =>
-      joined(items.filter((item) => item.tone === tone).flatMap(({ spans }) => spans)).map(
+      joinedSpans(items.filter((item) => item.tone === tone).flatMap(({ spans }) => spans)).map(
         ({ fromM, toM }): SceneLine => ({
           id: `${tone}:${fromM}`,
           role: tone === 'caution' ? 'caveat' : tone,
@@ -37,7 +37,7 @@ export function routeLines(routes: readonly Route[], chosen: Route, items: reado
 }
 
 /** Rules overlap, and dashes drawn over each other would fill in. */
-function joined(spans: readonly Span[]): Span[] {
+export function joinedSpans(spans: readonly Span[]): Span[] {
   const result: Span[] = [];
   for (const { fromM, toM } of [...spans].sort((a, b) => a.fromM - b.fromM)) {
     const last = result.at(-1);

@@ -6,8 +6,10 @@ import { departureMs, PLAN_LIFE_MS, sameWayAs } from './rejudge';
 const SAME_START_M = 50;
 
 /** Whether judging the line again on the phone is enough, or the server must plan the trip anew. */
-export const stillAnswers = (route: Route, question: RouteQuestion, nowMs: number): boolean =>
-  Math.abs(nowMs - departureMs(route)) <= PLAN_LIFE_MS && distanceM(route.start, question.from) <= SAME_START_M;
+export function stillAnswers(route: Route, question: RouteQuestion, nowMs: number): boolean {
+  const ageMs = nowMs - departureMs(route);
+  return ageMs >= 0 && ageMs <= PLAN_LIFE_MS && distanceM(route.start, question.from) <= SAME_START_M;
+}
 
 export interface StartCheck {
   route: Route;

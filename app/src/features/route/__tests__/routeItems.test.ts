@@ -34,7 +34,7 @@ const visit = tenKilometres(hebeiCar, nowMs, {
 test('lists zones and points in driving order, each rule once, with why it binds this car', () => {
   expect(itemsOf(visit, hebeiCar).map(({ title, tone, reason }) => [title, tone, reason])).toEqual([
     ['Entry permit required', 'restricted', 'This car has no permit for 6 Jan'],
-    ['bus lane', 'info', 'Applies to this car (all vehicles)'],
+    ['bus lane', 'info', 'Applies to this car'],
     ['Non-local tail-number restriction', 'restricted', 'Tail number 6 is restricted on Wed'],
     ['no trucks', 'neutral', 'Does not apply to this car at that time'],
     ['northbound', 'neutral', 'For traffic going the other way'],

@@ -1,5 +1,4 @@
 import type { RestrictionPoint, Route, RouteReply } from '@bjnav/core/api';
-import { moveBy } from '@bjnav/core/geo';
 import {
   findCloseCall,
   judgeTrip,
@@ -8,6 +7,7 @@ import {
   standingDoubts,
   type VehicleTraits,
 } from '@bjnav/core/rules';
+import { at, drawnRoute } from '@bjnav/core/testing';
 import { beijingInstant, beijingIso, DAY_MS } from '@bjnav/core/time';
 import rules from '../../../../../rules/beijing.json';
 
@@ -19,8 +19,8 @@ export const wednesday = (clock: string) => beijingInstant('2027-01-06', clock);
 export const localCar: VehicleTraits = { nonlocal: false, tail: 6, energy: 'fuel', truck: false, permits: [] };
 export const hebeiCar: VehicleTraits = { ...localCar, nonlocal: true };
 
-export const START = { lat: 40.05, lng: 116.3 };
-export const END = moveBy(START, 180, 10_000);
+export const START = at(0, 10_000);
+export const END = at(0, 0);
 
 export const through = (zoneId: string, fromM: number, toM: number) => ({ zoneId, fromM, toM, certain: true });
 
@@ -31,38 +31,21 @@ export function tenKilometres(vehicle: VehicleTraits | null, departMs: number, p
   const schedule = vehicle ? known : { ...known, closures: [] };
   const trip = { stretches, schedule, timeline: { departMs, alongM: [0, 10_000], timesS: [0, 1200] } };
   const judgement = judgeTrip(trip, standingDoubts(rulebook, vehicle));
-  const unspoken = { spoken: '', spokenShort: '', road: null };
-  return {
+  return drawnRoute('0,10000 0,0', {
     ...judgement,
     id: `route-${departMs}-${parts.via}`,
-    start: { ...START, label: '西二旗' },
-    end: { ...END, label: '苏州桥' },
-    vehicleId: null,
-    polyline: [START, END].map(({ lat, lng }) => [lat, lng]),
     timesS: [0, 1200],
-    distanceM: 10_000,
     durationS: 1200,
-    maneuvers: [
-      { ...START, ...unspoken, index: 0, type: 'depart', instruction: 'Head south', distanceFromStartM: 0 },
-      { ...END, ...unspoken, index: 1, type: 'arrive', instruction: 'Arrive', distanceFromStartM: 10_000 },
-    ],
     restrictionIds: [
       ...new Set(judgement.violations.map(({ ruleId }) => ruleId)),
       ...points.map(({ point }) => point.id),
     ],
     closeCall: findCloseCall(trip),
-    simulation: null,
-    beyondMap: { startM: 0, endM: 0 },
     via: ['万泉河路'],
     departAt: beijingIso(departMs),
-    stretches,
     schedule,
-    tunnels: [],
-    parallels: [],
-    points,
-    map: { id: 'test', date: '2027-01-01', sample: false },
     ...parts,
-  };
+  });
 }
 
 export const replyOf = (routes: Route[], parts: Partial<RouteReply> = {}): RouteReply => ({
