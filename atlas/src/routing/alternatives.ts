@@ -1,10 +1,10 @@
-import { RoadClass, segmentOf } from '../pack';
+import { segmentOf } from '../pack';
+import { arcBetween } from './arcs';
 import { Marks } from './marks';
 import type { Path, RoutingMap } from './path';
 import { countHops, countReturns } from './pathFaults';
 import { PlateauFinder } from './plateaus';
 import type { SearchTree } from './searchTree';
-import { arcBetween } from './turnGraph';
 
 const MOST_ROUTES = 3;
 
@@ -18,9 +18,6 @@ const ROUNDS = [
 /** Of the part that a route does not share with the best, this much must be plateau. */
 const PLATEAU_SHARE = 0.15;
 
-/** Further than this from both ends, an alternative keeps to main roads. */
-const LOCAL_STREETS_S = 300;
-
 export class AlternativeFinder {
   private readonly plateaus: PlateauFinder;
   /** The segments of each route chosen so far. */
@@ -30,19 +27,16 @@ export class AlternativeFinder {
     private readonly map: RoutingMap,
     private readonly tree: SearchTree,
   ) {
-    this.plateaus = new PlateauFinder(map.routing.graph, tree);
+    this.plateaus = new PlateauFinder(map.routing, tree);
     this.taken = Array.from({ length: MOST_ROUTES }, () => new Marks(map.roads.lengthM.length));
   }
 
   /** Offers paths that really differ from `best`, the tree's last result, and from those that `accept` has taken. */
   offer(best: Path, accept: (path: Path) => boolean): void {
     const { tree } = this;
-    const { roads, routing } = this.map;
+    const { roads } = this.map;
     const weight = best.states.reduce((lowest, state) => Math.min(lowest, tree.weightOf(state)), Infinity);
     const scale = Math.min(best.cost, weight * this.plainCost(best));
-    const isWorthFollowing = (state: number): boolean =>
-      roads.roadClass[segmentOf(routing.graph.edge[state])] <= RoadClass.tertiary ||
-      tree.costFromAnEnd(state) < LOCAL_STREETS_S * tree.weightOf(state);
     const faults = (path: Path): number => countHops(roads, path) + countReturns(roads, path);
     const unavoidableFaults = faults(best);
 
@@ -51,7 +45,7 @@ export class AlternativeFinder {
     for (const round of ROUNDS) {
       if (routes >= round.routes) return;
       const limit = best.cost + round.extraCost * scale;
-      tree.widen(limit, isWorthFollowing);
+      tree.widen(limit);
       for (const { path, cost } of this.plateaus.find(limit, PLATEAU_SHARE * (1 - round.mostShared) * scale)) {
         const shares = this.taken.slice(0, routes).map((segments) => this.sharedPart(path, segments));
         if (Math.max(...shares) > round.mostShared || cost < PLATEAU_SHARE * (1 - shares[0]) * scale) continue;

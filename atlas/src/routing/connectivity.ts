@@ -1,4 +1,5 @@
-import type { Arcs, TurnGraph } from './turnGraph';
+import type { Arcs } from './arcs';
+import type { TurnGraph } from './turnGraph';
 
 /** Bits for how a state is tied to the main network: the largest set of public roads that all reach each other. */
 export const Tie = { fromMain: 1, toMain: 2, main: 4 } as const;

@@ -1,6 +1,6 @@
 import { Tie } from './connectivity';
-import { FAR, queueFor, spreadCosts } from './spreadCosts';
-import type { Arcs, TurnGraph } from './turnGraph';
+import { CostSpreader, FAR } from './costSpreader';
+import type { TurnGraph } from './turnGraph';
 
 /** Two for each landmark. A state's row fills one cache line. */
 export const COLUMNS = 32;
@@ -13,10 +13,10 @@ export const COLUMNS = 32;
 export function buildLandmarks(graph: TurnGraph, ties: Uint8Array): Uint16Array {
   const rows = new Uint16Array(ties.length * COLUMNS);
   const costs = new Float32Array(ties.length);
-  const queue = queueFor(graph.onward);
-  const spreadFrom = (landmark: number, arcs: Arcs): void => {
+  const [onward, backward] = [new CostSpreader(graph.onward), new CostSpreader(graph.backward)];
+  const spreadFrom = (landmark: number, spreader: CostSpreader): void => {
     costs.fill(FAR)[landmark] = 0;
-    spreadCosts(arcs, costs, [landmark], queue);
+    spreader.spread(costs, [landmark]);
   };
   const farthest = (from: Float32Array): number => {
     let found = Math.max(
@@ -29,16 +29,16 @@ export function buildLandmarks(graph: TurnGraph, ties: Uint8Array): Uint16Array 
     return found;
   };
 
-  spreadFrom(farthest(costs), graph.onward);
+  spreadFrom(farthest(costs), onward);
   const fromNearest = costs.slice();
   for (let column = 0; column < COLUMNS; column += 2) {
     const landmark = farthest(fromNearest);
-    spreadFrom(landmark, graph.onward);
+    spreadFrom(landmark, onward);
     for (let state = 0; state < ties.length; state++) {
       rows[state * COLUMNS + column] = costs[state];
       if (column === 0 || costs[state] < fromNearest[state]) fromNearest[state] = costs[state];
     }
-    spreadFrom(landmark, graph.backward);
+    spreadFrom(landmark, backward);
     for (let state = 0; state < ties.length; state++) rows[state * COLUMNS + column + 1] = FAR - costs[state];
   }
   return rows;

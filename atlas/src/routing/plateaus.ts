@@ -1,9 +1,10 @@
 import type FlatQueue from 'flatqueue';
+import type { Arcs } from './arcs';
+import type { RoutingIndex } from './buildRoutingIndex';
+import { queueFor } from './costSpreader';
 import { Marks } from './marks';
 import type { Path } from './path';
 import type { SearchTree } from './searchTree';
-import { queueFor } from './spreadCosts';
-import type { TurnGraph } from './turnGraph';
 import { weighted } from './weights';
 
 /**
@@ -25,56 +26,65 @@ export class PlateauFinder {
   /** By queued state: the state after it, or `~i` at goal `i`. */
   private readonly next: Int32Array;
   private readonly queue: FlatQueue;
+  private limit = 0;
 
   constructor(
-    private readonly graph: TurnGraph,
+    private readonly index: RoutingIndex,
     private readonly tree: SearchTree,
   ) {
+    const { graph, overlay } = index;
     this.queued = new Marks(graph.edge.length);
     this.settled = new Marks(graph.edge.length);
     this.total = new Float64Array(graph.edge.length);
     this.next = new Int32Array(graph.edge.length);
-    this.queue = queueFor(graph.backward);
+    this.queue = queueFor(graph.backward, overlay.backward);
   }
 
   /** The plateaus of at least `shortest` on paths costing up to `limit`, cheapest path first. */
   *find(limit: number, shortest: number): Generator<Plateau> {
     const { tree } = this;
+    this.limit = limit;
     this.queued.clear();
     this.settled.clear();
     this.queue.clear();
     tree.goals.forEach(({ state, tail }, i) => {
-      if (tree.reached.has(state)) this.offer(state, ~i, tree.cost[state] + tail * tree.weightOf(state), limit);
+      if (tree.reached.has(state)) this.offer(state, ~i, tree.cost[state] + tail * tree.weightOf(state));
     });
     for (let farEnd = this.queue.pop(); farEnd !== undefined; farEnd = this.queue.pop()) {
       if (this.settled.has(farEnd)) continue;
-      const cost = tree.cost[farEnd] - tree.cost[this.settlePlateau(farEnd, limit)];
+      const cost = tree.cost[farEnd] - tree.cost[this.settlePlateau(farEnd)];
       if (cost >= shortest) yield { path: this.pathThrough(farEnd), cost };
     }
   }
 
   /** Follows the first tree back from `farEnd` until it meets a cheaper path, and returns the plateau's near end. */
-  private settlePlateau(farEnd: number, limit: number): number {
-    const { tree, settled } = this;
-    const { start, other, cost } = this.graph.backward;
-    const total = this.total[farEnd];
+  private settlePlateau(farEnd: number): number {
+    const { tree, settled, index } = this;
     for (let state = farEnd; ; state = tree.parent[state]) {
       settled.add(state);
+      const toGo = this.total[farEnd] - tree.cost[state];
+      this.offerJoining(index.graph.backward, false, state, toGo);
+      this.offerJoining(index.overlay.backward, true, state, toGo);
       const parent = tree.parent[state];
-      for (let arc = start[state]; arc < start[state + 1]; arc++) {
-        const joining = other[arc];
-        if (joining === parent || !tree.reached.has(joining) || settled.has(joining)) continue;
-        if (!tree.mayTurn(joining, state)) continue;
-        const viaJoining = tree.cost[joining] + weighted(cost[arc], tree.weightOf(joining), tree.weightOf(state));
-        this.offer(joining, state, total + viaJoining - tree.cost[state], limit);
-      }
       if (parent < 0 || settled.has(parent)) return state;
       this.next[parent] = state;
     }
   }
 
-  private offer(state: number, next: number, total: number, limit: number): void {
-    if (total > limit || (this.queued.has(state) && total >= this.total[state])) return;
+  private offerJoining({ start, other, cost }: Arcs, areShortcuts: boolean, state: number, toGo: number): void {
+    const { tree, settled } = this;
+    const weight = tree.weightOf(state);
+    for (let arc = start[state]; arc < start[state + 1]; arc++) {
+      const joining = other[arc];
+      if (!tree.reached.has(joining) || settled.has(joining) || joining === tree.parent[state]) continue;
+      const total = tree.cost[joining] + weighted(cost[arc], tree.weightOf(joining), weight) + toGo;
+      if (total > this.limit || tree.shortcuts.leadFrom(joining) !== areShortcuts) continue;
+      if (tree.mayTurn(joining, state)) this.offer(joining, state, total);
+    }
+  }
+
+  private offer(state: number, next: number, total: number): void {
+    if (total > this.limit || (this.queued.has(state) && total >= this.total[state])) return;
     this.queued.add(state);
     this.total[state] = total;
     this.next[state] = next;

@@ -43,11 +43,6 @@ export class RoadFinder {
     this.tree = Flatbush.from(roadTree.buffer, roadTree.byteOffset);
   }
 
-  /** Every segment, with neighbours on the ground mostly next to each other. */
-  segmentsByPlace(): number[] {
-    return this.tree.search(-Infinity, -Infinity, Infinity, Infinity);
-  }
-
   spotsWithin(at: LatLng, radiusM: number, wanted?: SegmentTest): Spot[] {
     return this.spotsOn(
       this.tree.neighbors(eastM(at.lng), northM(at.lat), Infinity, covering(radiusM), wanted),

@@ -1,11 +1,12 @@
 import type FlatQueue from 'flatqueue';
 import { segmentOf } from '../pack';
+import { arcBetween, type Arcs } from './arcs';
 import { Tie } from './connectivity';
+import { queueFor } from './costSpreader';
 import { LowerBound, type Target } from './lowerBound';
 import { Marks } from './marks';
 import { type Ends, type Goal, type Origin, type Path, type RoutingMap, withoutSlivers } from './path';
-import { queueFor } from './spreadCosts';
-import { arcBetween } from './turnGraph';
+import { Shortcuts } from './shortcuts';
 import { CLOSED, weighted, type Weights } from './weights';
 import type { ZoneTables } from './zoneTables';
 
@@ -16,6 +17,7 @@ export class SearchTree {
   readonly cost: Float64Array;
   /** By reached state: the state before it, or `~i` when it comes straight after origin `i`. */
   readonly parent: Int32Array;
+  readonly shortcuts: Shortcuts;
   goals: readonly (Goal & Target)[] = [];
 
   /** By reached state: the lower bound on the rest of the way. */
@@ -38,7 +40,8 @@ export class SearchTree {
     this.cost = new Float64Array(edge.length);
     this.toGo = new Float64Array(edge.length);
     this.parent = new Int32Array(edge.length);
-    this.queue = queueFor(onward);
+    this.shortcuts = new Shortcuts(map.routing);
+    this.queue = queueFor(onward, map.routing.overlay.onward);
   }
 
   /** The cheapest path, exactly. The tree stays as it is until the next search, and can be widened. */
@@ -56,28 +59,24 @@ export class SearchTree {
 
     const starts = this.origins.map(({ states }) => states[0]);
     this.bound = new LowerBound(this.map.routing, this.tables, weights, starts, [...this.goals]);
+    this.shortcuts.begin(weights);
     this.markApproach();
     this.origins.forEach((origin, i) => this.setOff(origin, i));
     while (this.queue.length > 0 && this.queue.values[0] < this.bestCost()) {
       const state = this.take();
       if (state < 0) continue;
       if (this.approach.has(state)) this.arriveAt(state);
-      this.branch(state, this.cost[state], state);
+      this.grow(state);
     }
     return this.best;
   }
 
-  /** Grows the tree to whatever might lie on a path costing up to `limit`, through the states that `through` allows. */
-  widen(limit: number, through: (state: number) => boolean): void {
+  /** Grows the tree to whatever might lie on a path that costs up to `limit`. */
+  widen(limit: number): void {
     while (this.queue.length > 0 && this.queue.values[0] <= limit) {
       const state = this.take();
-      if (state >= 0 && through(state)) this.branch(state, this.cost[state], state);
+      if (state >= 0) this.grow(state);
     }
-  }
-
-  /** The lesser of the cost so far and the bound on the rest. */
-  costFromAnEnd(state: number): number {
-    return Math.min(this.cost[state], this.toGo[state]);
   }
 
   weightOf(state: number): number {
@@ -95,7 +94,8 @@ export class SearchTree {
     let state = this.parent[onward[0]];
     for (; state >= 0; state = this.parent[state]) before.push(state);
     const { states, startM } = this.origins[~state];
-    return withoutSlivers(this.map, { states: states.concat(before.reverse(), onward), startM, endM: goal.endM, cost });
+    const driven = states.concat(this.shortcuts.spelledOut(before.reverse().concat(onward)));
+    return withoutSlivers(this.map, { states: driven, startM, endM: goal.endM, cost });
   }
 
   private bestCost(): number {
@@ -114,8 +114,10 @@ export class SearchTree {
     const waiting = this.goals.map(({ state }) => state);
     for (const state of waiting) this.approach.add(state);
     for (const state of waiting) {
+      this.shortcuts.forgoAround(state);
       if (ties[state] & Tie.main) continue;
       for (let arc = start[state]; arc < start[state + 1]; arc++) {
+        this.shortcuts.forgoAround(other[arc]);
         if (ties[other[arc]] & Tie.main || this.approach.has(other[arc])) continue;
         this.approach.add(other[arc]);
         waiting.push(other[arc]);
@@ -138,7 +140,7 @@ export class SearchTree {
         this.best = withoutSlivers(this.map, { states: states.slice(0, i + 1), startM, endM, cost: total });
       }
     });
-    this.branch(states[states.length - 1], cost, ~index);
+    this.branch(graph.onward, states[states.length - 1], cost, ~index);
   }
 
   private arriveAt(state: number): void {
@@ -156,10 +158,14 @@ export class SearchTree {
     return estimate > this.cost[state] + this.toGo[state] ? -1 : state;
   }
 
-  private branch(state: number, costSoFar: number, parent: number): void {
+  private grow(state: number): void {
+    const { graph, overlay } = this.map.routing;
+    this.branch(this.shortcuts.leadFrom(state) ? overlay.onward : graph.onward, state, this.cost[state], state);
+  }
+
+  private branch({ start, other, cost: arcCost }: Arcs, state: number, costSoFar: number, parent: number): void {
     const { reached, cost, toGo, bound } = this;
     if (bound === null) return;
-    const { start, other, cost: arcCost } = this.map.routing.graph.onward;
     const weight = this.weightOf(state);
     for (let arc = start[state]; arc < start[state + 1]; arc++) {
       const next = other[arc];

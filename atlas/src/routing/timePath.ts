@@ -1,8 +1,8 @@
 import { HOUR_MS, startOfDay } from '@bjnav/core/time';
 import { segmentOf } from '../pack';
+import { arcBetween } from './arcs';
 import type { Path, RoutingMap } from './path';
 import { paceAt, topSpeed } from './speeds';
-import { arcBetween } from './turnGraph';
 
 export interface Departure {
   departMs: number;

@@ -1,27 +1,21 @@
 import { bearing, type LatLng, turnAngle } from '@bjnav/core/geo';
 import { endNode, isDrivable, reverseOf, type RoadGraph, segmentOf, UNITS_PER_DEGREE } from '../pack/roads';
+import { type TwoWayArcs, twoWayArcs } from './arcs';
 import { turnReluctanceS, turnWaitS } from './turnCosts';
 import { FORBIDDEN, TurnRestrictions } from './turnRestrictions';
-
-/** The arcs of state `s` are `start[s] .. start[s + 1]`; `other` is the state at an arc's far end. */
-export interface Arcs {
-  start: Int32Array;
-  other: Int32Array;
-  /** Seconds by day to drive the earlier state's edge and turn off it, with the reluctance to do so. */
-  cost: Float32Array;
-}
 
 /**
  * The graph that is searched. A *state* is a car at the start of an edge, and an arc is a permitted turn.
  * An edge within a restriction by way has several states in a row, one for each way of having come there.
  */
-export interface TurnGraph {
+export interface TurnGraph extends TwoWayArcs {
   /** By state. */
   edge: Int32Array;
   /** By edge; -1 where it cannot be driven. */
   firstState: Int32Array;
-  onward: Arcs;
-  backward: Arcs;
+  /** By state: the cell in which its edge ends. A cell's states are `cellStart[cell] .. cellStart[cell + 1]`. */
+  cell: Int32Array;
+  cellStart: Int32Array;
   /** By onward arc: the seconds that the turn itself takes. */
   waitS: Uint8Array;
 }
@@ -35,47 +29,41 @@ function leavingBearing({ shapeStart, shapeLat, shapeLng }: RoadGraph, edge: num
 export const angleBetween = (roads: RoadGraph, from: number, to: number): number =>
   turnAngle(leavingBearing(roads, reverseOf(from)) + 180, leavingBearing(roads, to));
 
-/** The onward arc that joins two states which follow each other on a path. */
-export const arcBetween = ({ onward }: TurnGraph, from: number, to: number): number =>
-  onward.other.indexOf(to, onward.start[from]);
-
 export function statesOf(graph: TurnGraph, edge: number): number[] {
   const states: number[] = [];
   for (let state = graph.firstState[edge]; graph.edge[state] === edge; state++) states.push(state);
   return states;
 }
 
-function reversed({ start, other, cost }: Arcs): Arcs {
-  const turned = {
-    start: new Int32Array(start.length),
-    other: new Int32Array(other.length),
-    cost: new Float32Array(cost.length),
-  };
-  for (const state of other) turned.start[state + 1]++;
-  for (let state = 1; state < start.length; state++) turned.start[state] += turned.start[state - 1];
-  const free = turned.start.slice();
-  for (let state = 0; state + 1 < start.length; state++) {
-    for (let arc = start[state]; arc < start[state + 1]; arc++) {
-      const slot = free[other[arc]]++;
-      turned.other[slot] = state;
-      turned.cost[slot] = cost[arc];
+type Numbering = Pick<TurnGraph, 'edge' | 'firstState' | 'cell' | 'cellStart'>;
+
+function numberStates(roads: RoadGraph, cells: readonly number[][], restrictions: TurnRestrictions): Numbering {
+  const firstState = new Int32Array(roads.edgeStart.length).fill(-1);
+  const cellStart = new Int32Array(cells.length + 1);
+  const edges: number[] = [];
+  const cell: number[] = [];
+  cells.forEach((nodes, place) => {
+    for (const node of nodes) {
+      for (let i = roads.leavingStart[node]; i < roads.leavingStart[node + 1]; i++) {
+        const arriving = reverseOf(roads.leaving[i]);
+        if (!isDrivable(roads, arriving)) continue;
+        firstState[arriving] = edges.length;
+        for (let left = restrictions.historyCount(arriving); left > 0; left--) {
+          edges.push(arriving);
+          cell.push(place);
+        }
+      }
     }
-  }
-  return turned;
+    cellStart[place + 1] = edges.length;
+  });
+  return { edge: new Int32Array(edges), firstState, cell: new Int32Array(cell), cellStart };
 }
 
-/** States are numbered in the order of `segments`, so that roads near each other can be near in memory. */
-export function buildTurnGraph(roads: RoadGraph, segments: readonly number[], speed: Float32Array): TurnGraph {
+/** `cells` lists the nodes of each cell, and `speed` is by segment. */
+export function buildTurnGraph(roads: RoadGraph, cells: readonly number[][], speed: Float32Array): TurnGraph {
   const restrictions = new TurnRestrictions(roads);
-  const firstState = new Int32Array(2 * segments.length).fill(-1);
-  const edges: number[] = [];
-  for (const segment of segments) {
-    for (let edge = 2 * segment; edge < 2 * segment + 2 && isDrivable(roads, edge); edge++) {
-      firstState[edge] = edges.length;
-      for (let left = restrictions.historyCount(edge); left > 0; left--) edges.push(edge);
-    }
-  }
-
+  const numbering = numberStates(roads, cells, restrictions);
+  const { edge: edges, firstState } = numbering;
   const start = new Int32Array(edges.length + 1);
   const other: number[] = [];
   const cost: number[] = [];
@@ -97,6 +85,5 @@ export function buildTurnGraph(roads: RoadGraph, segments: readonly number[], sp
     start[state + 1] = other.length;
   });
 
-  const onward = { start, other: new Int32Array(other), cost: new Float32Array(cost) };
-  return { edge: new Int32Array(edges), firstState, onward, backward: reversed(onward), waitS: new Uint8Array(waitS) };
+  return { ...numbering, ...twoWayArcs(start, other, cost), waitS: new Uint8Array(waitS) };
 }

@@ -1,6 +1,6 @@
 import type { RoutingIndex } from './buildRoutingIndex';
 import { findTies, Tie, Use } from './connectivity';
-import { FAR, spreadCosts } from './spreadCosts';
+import { CostSpreader, FAR } from './costSpreader';
 import { ENTRY_S } from './weights';
 
 /** By fact set: 1 for those in some zone or zones. */
@@ -64,8 +64,8 @@ export class ZoneTables {
     }
     const fromOutside = toOutside.slice();
     for (const entry of entries) fromOutside[entry] = ENTRY_S;
-    spreadCosts(graph.onward, fromOutside, entries);
-    spreadCosts(graph.backward, toOutside, exits);
+    new CostSpreader(graph.onward).spread(fromOutside, entries);
+    new CostSpreader(graph.backward).spread(toOutside, exits);
     return { fromOutside, toOutside };
   }
 }
