@@ -12,40 +12,53 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 
-/** A deferred transaction that reads and then writes fails at once if another process wrote. This one waits its turn. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+const LOCK_WAIT_MS = 8000;
+const LOCK_RETRY_MS = 10;
+
+// `secure_delete` keeps a purged account from lingering in free pages.
+const SETTINGS = ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'secure_delete = on'];
+
+/** Waits for another process's lock. SQLite's own waiting would hold up the event loop, and every route with it. */
+async function whenUnlocked<T>(statement: () => T | Promise<T>): Promise<T> {
+  for (let waitedMs = 0; ; waitedMs += LOCK_RETRY_MS) {
+    try {
+      return await statement();
+    } catch (error) {
+      const isLocked = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!isLocked || waitedMs >= LOCK_WAIT_MS) throw error;
+      await setTimeout(LOCK_RETRY_MS);
+    }
   }
 }
 
-/** SQLite does not wait for the lock that this takes, so two processes on a new file must take turns. */
-async function useWriteAheadLog(database: Sqlite.Database, triesLeft = 50): Promise<void> {
-  try {
-    database.pragma('journal_mode = wal');
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
-    await setTimeout(100);
-    await useWriteAheadLog(database, triesLeft - 1);
+/** For a file that other servers and the operator's commands write too. */
+class SharedFileDriver extends SqliteDriver {
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => whenUnlocked(() => connection.executeQuery(query)),
+      streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
+    };
+  }
+
+  /** Takes the write lock first. A transaction that had only read could not get it once another process wrote. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 }
 
 async function openFile(file: string): Promise<Sqlite.Database> {
   mkdirSync(dirname(file), { recursive: true });
   const isNew = !existsSync(file);
-  const database = new Sqlite(file);
+  const database = new Sqlite(file, { timeout: 0 });
   // It holds accounts, so the machine's other users may not read it.
   if (isNew) chmodSync(file, 0o600);
-  await useWriteAheadLog(database);
-  database.pragma('synchronous = full');
-  database.pragma('foreign_keys = on');
-  // A purged account must not linger in free pages.
-  database.pragma('secure_delete = on');
+  for (const setting of SETTINGS) await whenUnlocked(() => database.pragma(setting));
   return database;
 }
 
 export const sqliteDialect = (file: string): Dialect => ({
-  createDriver: () => new ImmediateDriver({ database: () => openFile(file) }),
+  createDriver: () => new SharedFileDriver({ database: () => openFile(file) }),
   createAdapter: () => new SqliteAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),

@@ -17,6 +17,9 @@ export class HttpError extends Error {
 /** PostgreSQL's refusal of a NUL character in text. */
 const UNSTORABLE_TEXT = '22021';
 
+/** Some of Fastify's messages quote the whole address. */
+const MAX_ECHO_LENGTH = 200;
+
 /** `payload_too_large` for 413. */
 export const codeForStatus = (status: number): string =>
   status === 400 ? 'invalid_request' : (STATUS_CODES[status] ?? 'error').toLowerCase().replaceAll(' ', '_');
@@ -31,7 +34,7 @@ function refusalFor(error: FastifyError): HttpError | null {
   }
   if (error.code === UNSTORABLE_TEXT) return new HttpError(400, 'invalid_request', 'Text may not hold NUL characters.');
   if (error.statusCode && error.statusCode < 500) {
-    return new HttpError(error.statusCode, codeForStatus(error.statusCode), error.message);
+    return new HttpError(error.statusCode, codeForStatus(error.statusCode), error.message.slice(0, MAX_ECHO_LENGTH));
   }
   if (isDatabaseOutage(error)) {
     return new HttpError(503, 'database_unavailable', 'The database cannot be reached. Try again shortly.');

@@ -19,6 +19,9 @@ const SEPARATORS = [',', ';', '\t', '|', '，'];
 const MAX_TITLE_ROWS = 30;
 const MAX_LINES = 300_000;
 const MAX_LINE_LENGTH = 20_000;
+const MAX_CELLS = 3_000_000;
+/** What the parser makes of a quote that opens on one row and meets the opening quote of a later one. */
+const SWALLOWED_ROWS = /^".*[\r\n]/;
 
 /** The parser's own limit counts what is in the cells, and so would pass a line of a million separators. */
 function checkSize(text: string): void {
@@ -30,6 +33,9 @@ function checkSize(text: string): void {
 
 function splitRows(text: string, options: Options): RawRow[] {
   const rows: RawRow[] = [];
+  let cellCount = 0;
+  const strayQuote = (): InputError =>
+    new InputError(`A quotation mark after line ${rows.at(-1)?.line ?? 0} is out of place or never closed.`);
   try {
     parse(text, {
       ...options,
@@ -40,14 +46,16 @@ function splitRows(text: string, options: Options): RawRow[] {
       relax_quotes: true,
       skip_empty_lines: true,
       on_record(record, { lines }) {
+        cellCount += record.length;
+        if (cellCount > MAX_CELLS) throw new InputError(`The file has more than the limit of ${MAX_CELLS} cells.`);
+        if (record.some((value) => SWALLOWED_ROWS.test(value))) throw strayQuote();
         const values = record.map((value) => value.trim());
         if (values.some(Boolean)) rows.push({ line: lines, values });
         return null;
       },
     });
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new InputError(`A quotation mark after line ${rows.at(-1)?.line ?? 0} is out of place or never closed.`);
+    throw error instanceof CsvError ? strayQuote() : error;
   }
   return rows;
 }

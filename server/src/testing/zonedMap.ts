@@ -11,7 +11,7 @@ export const zonedMap = (cellM = 200): AsciiMap =>
     {
       cellM,
       ways: { ab: { name: '阜石路' }, bcd: { name: '阜石路' }, de: { name: '阜石路' }, bfgd: { name: '绕行路' } },
-      nodes: { c: { highway: 'speed_camera', maxspeed: '60' } },
+      nodes: { a: { tourism: 'attraction', name: '首钢园' }, c: { highway: 'speed_camera', maxspeed: '60' } },
       facts: {
         ab: ['municipality'],
         bcd: ['municipality', 'ring6.inside', 'ring5.inside'],

@@ -41,7 +41,7 @@ it('plans between place names in the terminal', async () => {
   expect(stdout).toContain(
     'Leaving Wed 6 Jan 2027 08:00, Beijing time\nNon-local plate · passenger car · fuel · tail 6 · no permit',
   );
-  expect(stdout).toMatch(/Route 1: Simulat.*Rush-hour ban.*Directions for route 1/s);
+  expect(stdout).toMatch(/Route 1: Restricted.*sample map.*Rush-hour ban.*Directions for route 1/s);
 
   const { routes } = routeReplySchema.parse(JSON.parse((await bjnav(...trip, '--permit', '六环内', '--json')).stdout));
   expect(new Set(routes[0].violations.map(({ ruleId }) => ruleId))).toContain('peak-nonlocal');

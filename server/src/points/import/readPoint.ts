@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import type { VehicleKind } from '@bjnav/core/rules';
 import { InputError, locating, quoted } from '../../inputError';
 import { readDate } from '../../tables/readDate';
@@ -57,7 +58,10 @@ const readDegrees = (typed: string): number => readNumber(typed.replace(/°$/, '
 const textUpTo =
   (maxLength: number) =>
   (typed: string): string => {
-    const text = typed.normalize().replace(/[\s\p{Cc}]+/gu, ' ');
+    const text = stripVTControlCharacters(typed)
+      .normalize()
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim();
     if (text.length > maxLength) throw new InputError(`${quoted(text)} is longer than ${maxLength} characters.`);
     return text;
   };

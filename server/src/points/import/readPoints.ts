@@ -8,6 +8,7 @@ import { readPoint } from './readPoint';
 
 /** Every phone keeps a copy of them all. */
 const MAX_POINTS = 50_000;
+const LOOKS_LIKE_JSON = /^[\s[]*\{|"FeatureCollection"/;
 
 export interface PointsRead {
   points: PointDraft[];
@@ -21,7 +22,7 @@ const readCsv = (text: string, onUnknownColumn: (heading: string) => void): Poin
 /** Reads an operator's CSV or GeoJSON, refusing the whole of it at the first fault. */
 export function readPoints(text: string, datum: Datum): PointsRead {
   const ignored = new Set<string>();
-  const read = /^\s*(\{|\[\s*[{\]])/.test(text) ? readGeoJson : readCsv;
+  const read = LOOKS_LIKE_JSON.test(text) ? readGeoJson : readCsv;
   const records = read(text, (name) => ignored.add(name));
   if (records.length > MAX_POINTS) throw new InputError(`The file has more than the limit of ${MAX_POINTS} points.`);
 

@@ -23,7 +23,7 @@ it("answers the app's own query in the documented shape, going round a closed zo
   const [best] = routeReplySchema.parse((await server.get(`/route?${query}`)).body).routes;
   expect(lettersAlong(best.polyline)).toBe('abfgde');
   expect(best).toMatchObject({ verdict: 'clear', departAt: '2027-01-06T10:00:00+08:00' });
-  expect(best.start.label).toContain('阜石路');
+  expect(best.start.label).toBe('首钢园');
 });
 
 it.each(['2027-01-06T08:00:00%2B08:00', '2027-01-06T08:00:00+08:00', '2027-01-06T00:00Z'])(

@@ -31,6 +31,7 @@ it.each([
   ['"lat" and "纬度" both stand for lat', 'name,lat,纬度\na,1,2'],
   ['Line 3 has more cells than the header', 'name,lat\na,1\nb,39,9'],
   ['A quotation mark after line 2', 'name,lat\na,1\n"b,2\nc,3'],
+  ['A quotation mark after line 1', 'name,lat\n"a,1\n"b",2'],
   ['Line 2 is longer than the limit', `name,lat\n${','.repeat(30_000)}`],
 ])('refuses a table with: %s', (message, text) => {
   expect(() => cellsIn(text)).toThrow(message);
