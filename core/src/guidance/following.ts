@@ -2,49 +2,54 @@
 import { hasReachedEnd, isOnPinsGrounds, isParkedAtPin } from './arrival';
 import type { Course } from './course';
 import { accuracyOf } from './fix';
-import { type Match, matchesNear, OFF_ROUTE_M, reachableMatch } from './matching';
+import { type Match, matchesNear, OFF_ROUTE_M, reachableMatch, REVERSED_SKEW } from './matching';
 import { roadBeside } from './parallelRoads';
 import { hasLasted, timeSigns } from './signs';
 import type { Guidance, GuidanceStep, OffRouteCause } from './state';
-import { type Motion, STOPPED_SPEED } from './track';
+import type { Motion } from './track';
 
-export const REVERSED_SKEW = 145;
 /** A standing car's position wanders by this much, which is not progress. */
 export const DRIFT_M = 30;
 
+const MISTAKE_M = 100;
 const ALONG_SKEW = 20;
 const ON_ROAD_M = 20;
 const BACKTRACK_M = 25;
 const CAUSES: readonly OffRouteCause[] = ['away', 'wrongWay', 'beside', 'elsewhere'];
 
-function progressTo(confirmedM: number, { alongM }: Match, { speed }: Motion): number {
-  const slackM = speed < STOPPED_SPEED ? DRIFT_M : 0;
-  return alongM > confirmedM + slackM ? alongM : confirmedM;
+/** Progress goes back only to undo a mistake that is too large to be noise. */
+function progressTo(confirmedM: number, { alongM }: Match, { standing }: Motion): number {
+  const gainM = alongM - confirmedM;
+  return gainM > (standing ? DRIFT_M : 0) || gainM < -MISTAKE_M ? alongM : confirmedM;
 }
 
 /** A heading worked out from wandering positions can point backwards, so it needs more ground lost to count. */
 const backtrackNeededM = ({ fix }: Motion): number =>
   fix.heading === null ? OFF_ROUTE_M + 2 * accuracyOf(fix) : BACKTRACK_M;
 
+/** Whether the car is driving along a part of the route other than the one that it can have reached. */
+function isOnAnotherPass(matches: readonly Match[], match: Match | null, { fix }: Motion): boolean {
+  const nearerM = Math.min(ON_ROAD_M, (match?.gapM ?? Infinity) - ON_ROAD_M - accuracyOf(fix));
+  return matches.some(({ gapM, skew }) => gapM <= nearerM && Math.min(skew, 180 - skew) <= ALONG_SKEW);
+}
+
 export function follow(course: Course, state: Guidance, motion: Motion): GuidanceStep {
   const { atMs } = motion.fix;
   const matches = matchesNear(course, motion);
-  // Through a tunnel's bends the car went further than the straight line between two fixes.
-  const adriftM = Math.max(state.adriftM + motion.movedM, state.traveledM - state.confirmedM);
+  const adriftM = state.adriftM + motion.movedM;
   const match = reachableMatch(matches, motion, state.anchorM, adriftM);
   const reversed = match !== null && match.skew >= REVERSED_SKEW;
   const road = match && match.alongM >= state.vouchedToM ? roadBeside(course, match, motion.fix) : null;
   const confirmedM = match && !reversed ? progressTo(state.confirmedM, match, motion) : state.confirmedM;
   const seen = {
     away: matches.length === 0,
-    elsewhere:
-      !match && matches.some(({ gapM, skew }) => gapM <= ON_ROAD_M && Math.min(skew, 180 - skew) <= ALONG_SKEW),
+    elsewhere: isOnAnotherPass(matches, match, motion),
     wrongWay: reversed,
-    beside: road !== null && motion.speed >= STOPPED_SPEED,
+    beside: road !== null && !motion.standing,
     atPin: isParkedAtPin(course, motion),
   };
   const since = timeSigns(state.since, seen, atMs);
-  const anchor = match ? { anchorM: match.alongM, adriftM: 0 } : { adriftM };
+  const anchor = match ? { anchorM: match.alongM, adriftM: 0 } : { adriftM: adriftM + motion.unseenM };
   const moved = { ...state, ...anchor, match, since, confirmedM, traveledM: confirmedM };
 
   const backtracked = confirmedM - moved.anchorM >= backtrackNeededM(motion);

@@ -32,7 +32,7 @@ function joinedAt(state: Guidance, match: Match): Guidance {
 export function rejoin(course: Course, state: Guidance, motion: Motion): GuidanceStep {
   const { fix } = motion;
   const alongside = matchesNear(course, motion).filter(({ gapM, skew }) => gapM <= JOIN_M && skew <= JOIN_SKEW);
-  const match = likeliest(alongside, state.confirmedM, REJOIN_JUMP_WEIGHT);
+  const match = likeliest(alongside, fix, ({ alongM }) => REJOIN_JUMP_WEIGHT * Math.abs(alongM - state.confirmedM));
   const seen = {
     rejoining: match !== null && !roadBeside(course, match, fix),
     atPin: state.phase === 'offRoute' && isOnPinsGrounds(course, motion),

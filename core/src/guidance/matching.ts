@@ -1,16 +1,18 @@
-import { headingAt, project, type Projection, turnAngle } from '../geo';
+import { clamp, headingAt, project, type Projection, turnAngle } from '../geo';
 import type { Course } from './course';
-import { accuracyOf } from './fix';
+import { accuracyOf, type Fix } from './fix';
 import { stepsNear } from './stepGrid';
 import type { Motion } from './track';
 
 export const OFF_ROUTE_M = 50;
+export const REVERSED_SKEW = 145;
 
 const WINDOW_M = 40;
 const WINDOW_ACCURACIES = 3;
 const BEND_ALLOWANCE = 1.5;
 const JUMP_WEIGHT = 0.3;
-const REVERSED_COST_M = 60;
+const REVERSED_ACCURACIES = 2.5;
+const REVERSED_COST_M = [20, 60] as const;
 
 /** A place on the route where the car might be. */
 export interface Match extends Projection {
@@ -34,21 +36,26 @@ export function matchesNear({ line, grid }: Course, { fix, heading }: Motion): M
   return matches;
 }
 
-/** Weighs nearness, heading and continuity, all in metres. */
-export function likeliest(matches: readonly Match[], expectedM: number, jumpWeight = JUMP_WEIGHT): Match | null {
-  const cost = ({ gapM, skew, alongM }: Match): number =>
-    gapM + (REVERSED_COST_M * skew) / 180 + jumpWeight * Math.abs(alongM - expectedM);
+/** Weighs nearness, heading and `strain`, all in metres. The vaguer the fix, the more its heading decides. */
+export function likeliest(matches: readonly Match[], fix: Fix, strain: (match: Match) => number): Match | null {
+  const reversedM = clamp(REVERSED_ACCURACIES * accuracyOf(fix), ...REVERSED_COST_M);
+  const cost = (match: Match): number => match.gapM + (reversedM * match.skew) / 180 + strain(match);
   return matches.reduce<Match | null>((best, match) => (best && cost(best) <= cost(match) ? best : match), null);
 }
 
 /** The likeliest place that the car can have reached from `fromM` by moving `movedM`. A loop's later pass is not one. */
 export function reachableMatch(
   matches: readonly Match[],
-  { fix }: Motion,
+  { fix, unseenM }: Motion,
   fromM: number,
   movedM: number,
 ): Match | null {
-  const windowM = WINDOW_M + WINDOW_ACCURACIES * accuracyOf(fix) + BEND_ALLOWANCE * movedM;
+  const windowM = WINDOW_M + WINDOW_ACCURACIES * accuracyOf(fix) + BEND_ALLOWANCE * movedM + unseenM;
   const reachable = matches.filter(({ alongM }) => Math.abs(alongM - fromM) <= windowM);
-  return likeliest(reachable, fromM + movedM);
+  const weight = (JUMP_WEIGHT * WINDOW_M) / (WINDOW_M + unseenM);
+  return likeliest(
+    reachable,
+    fix,
+    ({ alongM, skew }) => weight * Math.abs(alongM - fromM - (skew < REVERSED_SKEW ? movedM : -movedM)),
+  );
 }

@@ -9,6 +9,10 @@ export interface Motion {
   heading: number | null;
   /** Since the fix believed before this one. */
   movedM: number;
+  /** How far the car could have gone, round any bends, while no fix was believed. */
+  unseenM: number;
+  /** It has not moved since the fix before. */
+  standing: boolean;
   /** How often fixes come. It is 0 until there have been two. */
   intervalMs: number;
   /** Where the speed by positions was last measured from, and what it came to. */
@@ -22,10 +26,10 @@ export interface Track {
   doubted: readonly Fix[];
 }
 
-export const STOPPED_SPEED = 0.5;
 /** The most that is assumed of a car, whatever its fixes say. */
 export const TOP_SPEED = 35;
 
+const STOPPED_SPEED = 0.5;
 const HEADING_SPEED = 1.5;
 const SPEED_SLACK = 5;
 const JUMP_SLACK_M = 15;
@@ -55,6 +59,8 @@ function believe(last: Motion | null, fix: Fix, witness?: Fix): Track {
     speed,
     heading: heading ?? last?.heading ?? null,
     movedM: last ? distanceM(last.fix, fix) : 0,
+    unseenM: last ? (TOP_SPEED * Math.max(0, fix.atMs - last.fix.atMs - SILENCE_MS)) / 1000 : 0,
+    standing: Math.max(speed, last?.speed ?? 0) < STOPPED_SPEED,
     intervalMs: fix.atMs - (witness ?? last?.fix ?? fix).atMs,
     mark: measurable ? fix : mark,
     measuredSpeed,

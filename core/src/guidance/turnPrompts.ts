@@ -21,8 +21,9 @@ export interface TurnCue {
   stage: number;
   /** What is due and not too late to say. */
   prompt: Prompt | null;
-  /** The time until a maneuver next needs the voice. */
+  /** The time until a maneuver next wants the voice, and until it would cut in. */
   roomMs: number;
+  cutInMs: number;
 }
 
 /** Each prompt starts early by about the ground covered while it is said. */
@@ -81,8 +82,15 @@ export function turnCue(course: Course, { traveledM, track, voice }: Guidance): 
     lastStage,
     triggers.findLastIndex((triggerM) => aheadM <= triggerM),
   );
-  const roomM = aheadM - (stage < lastStage ? triggers[stage + 1] : 0);
-  const cue = { maneuver, stage, prompt: null, roomMs: (1000 * roomM) / Math.max(speed, BRISK_SPEED) };
+  const msUntil = (later: number): number =>
+    (1000 * (aheadM - (later <= lastStage ? triggers[later] : 0))) / Math.max(speed, BRISK_SPEED);
+  const cue = {
+    maneuver,
+    stage,
+    prompt: null,
+    roomMs: msUntil(stage + 1),
+    cutInMs: msUntil(Math.max(NEAR, stage + 1)),
+  };
 
   const stageSaid = voice.maneuver === maneuver ? voice.stage : -1;
   if (stage <= stageSaid) return cue;

@@ -27,7 +27,7 @@ function say(state: Guidance, prompt: Prompt, changes: Partial<Voice> = {}): Gui
 
 function speakOnRoute(course: Course, state: Guidance): GuidanceStep {
   const { voice, atMs } = state;
-  const { prompt, maneuver, stage, roomMs } = turnCue(course, state);
+  const { prompt, maneuver, stage, roomMs, cutInMs } = turnCue(course, state);
   const sayTurn = (turn: Prompt): GuidanceStep =>
     say(state, turn, { maneuver, stage, mentioned: turn.maneuvers.at(-1) ?? voice.mentioned });
   if (prompt?.urgent) return sayTurn(prompt);
@@ -40,7 +40,7 @@ function speakOnRoute(course: Course, state: Guidance): GuidanceStep {
     (due) => fits(due) || (due.weight === 'pressing' && !voice.said.has(triedId(due))),
   );
   if (warning && !(prompt && warning.weight === 'minor')) {
-    const said = new Set(voice.said).add(fits(warning) ? warning.id : triedId(warning));
+    const said = new Set(voice.said).add(speakingMs(warning.text) <= cutInMs ? warning.id : triedId(warning));
     return say(state, remark(warning.id, warning.text), { said });
   }
   return prompt ? sayTurn(prompt) : { state, events: [] };
