@@ -2,7 +2,6 @@ import type { Maneuver } from '@bjnav/core/api';
 import type { LatLng } from '@bjnav/core/geo';
 import type { Language } from '@bjnav/core/rules';
 import type { RoadGraph, RoadPath } from '../pack';
-import { countRoundaboutExits } from './countRoundaboutExits';
 import type { Cue } from './cue';
 import { measureDrive } from './drive';
 import { arrival, departure } from './ends';
@@ -12,6 +11,7 @@ import { followSlipRoads } from './followSlipRoads';
 import { joinCloseSteps } from './joinCloseSteps';
 import { mainRoads } from './mainRoads';
 import { mandarin, shortMandarin } from './mandarin';
+import { countRoundaboutExits, mendRoundabouts } from './roundabouts';
 import { signpostSteps } from './signpostSteps';
 
 export interface Directions {
@@ -19,7 +19,7 @@ export interface Directions {
   via: string[];
 }
 
-const PASSES = [joinCloseSteps, followSlipRoads, countRoundaboutExits];
+const PASSES = [joinCloseSteps, followSlipRoads, mendRoundabouts, countRoundaboutExits];
 
 function toManeuver(cue: Cue, index: number, lang: Language): Maneuver {
   const spoken = mandarin(cue);

@@ -1,14 +1,27 @@
 import { clamp } from '@bjnav/core/geo';
-import { isDrivable, reverseOf, type RoadGraph, segmentOf, startNode } from '../pack';
+import { endNode, isDrivable, reverseOf, type RoadGraph, segmentOf, startNode } from '../pack';
 import type { Drive, Step } from './drive';
 import { angleBetween } from './headings';
-import { isDriveway, isFastRoad, isLink, isRoundabout, isSameRoad, isSideRoad, ringBit } from './roadKinds';
-import { SLIGHT, SQUARE, STRAIGHT } from './turns';
+import {
+  isDriveway,
+  isFastRoad,
+  isLink,
+  isOneWay,
+  isRoundabout,
+  isSameRoad,
+  isSideRoad,
+  isUnnamed,
+  ringBit,
+} from './roadKinds';
+import { sideOfAngle, SLIGHT, SQUARE, STRAIGHT } from './turns';
 
 interface WayOut {
   edge: number;
   angle: number;
 }
+
+// Two ways round a traffic island or through a toll plaza are no choice, and nor is a road that is mapped twice.
+const ISLAND_M = 200;
 
 type Choice = Pick<Step, 'kind' | 'branch'>;
 
@@ -23,13 +36,28 @@ function likeness(roads: RoadGraph, from: number, edge: number): number {
   );
 }
 
+/** When `taken` is plainly the same road going on: how much straighter than `other` it must still be. */
+function leeway(roads: RoadGraph, from: number, taken: WayOut, other: WayOut): number {
+  const expresswaysPart = isFastRoad(roads, from) && isFastRoad(roads, other.edge) && !isUnnamed(roads, other.edge);
+  if (expresswaysPart) return STRAIGHT;
+  // Exits leave on the right, so a carriageway on the left looks like the way on.
+  const looksLikeMainRoad =
+    other.angle < taken.angle && isOneWay(roads, other.edge) && !isLink(roads, other.edge) && !isSideRoad(roads, from);
+  return looksLikeMainRoad || Math.abs(taken.angle) > STRAIGHT ? 0 : -STRAIGHT / 2;
+}
+
 /** Whether a driver who was told nothing might take `other` instead of `taken`, which lies ahead. */
 function mightBeTaken(roads: RoadGraph, from: number, taken: WayOut, other: WayOut): boolean {
+  const rejoinsAtOnce =
+    endNode(roads, other.edge) === endNode(roads, taken.edge) && roads.lengthM[segmentOf(other.edge)] < ISLAND_M;
+  if (rejoinsAtOnce || (Math.abs(other.angle - taken.angle) < 0.1 && isSameRoad(roads, taken.edge, other.edge)))
+    return false;
   const straighterBy = Math.abs(other.angle) - Math.abs(taken.angle);
   const lead = isLink(roads, from) ? 0 : likeness(roads, from, taken.edge) - likeness(roads, from, other.edge);
-  if (lead >= 2) return straighterBy < -STRAIGHT;
+  if (lead >= 2) return straighterBy < leeway(roads, from, taken, other);
   const needsSign = lead <= -2 || isLink(roads, taken.edge);
-  return straighterBy < STRAIGHT || (needsSign && Math.abs(other.angle) <= SLIGHT);
+  const margin = Math.abs(taken.angle) > STRAIGHT ? SLIGHT : STRAIGHT;
+  return straighterBy < margin || (needsSign && Math.abs(other.angle) <= SLIGHT);
 }
 
 function branchAmong(taken: WayOut, others: readonly WayOut[]): Step['branch'] {
@@ -40,17 +68,25 @@ function branchAmong(taken: WayOut, others: readonly WayOut[]): Step['branch'] {
 
 function choiceAhead(roads: RoadGraph, from: number, taken: WayOut, others: readonly WayOut[]): Choice | null {
   const rivals = others.filter((other) => mightBeTaken(roads, from, taken, other));
-  if (rivals.length === 0) return null;
+  if (rivals.length === 0) {
+    const leavesAtBend =
+      isDriveway(roads, taken.edge) && !isDriveway(roads, from) && others.some(({ edge }) => !isDriveway(roads, edge));
+    return leavesAtBend ? { kind: 'turn' } : null;
+  }
+  const rivalsAhead = rivals.filter(({ angle }) => Math.abs(angle) <= SLIGHT);
+  const branch = branchAmong(taken, rivalsAhead) ?? sideOfAngle(taken.angle);
+  // Carriageways are kept to. A street that splays off is turned into.
   const splaysOff =
-    Math.abs(taken.angle) > STRAIGHT && rivals.every(({ angle }) => Math.abs(angle - taken.angle) > SLIGHT);
-  return splaysOff ? { kind: 'turn' } : { kind: 'fork', branch: branchAmong(taken, rivals) };
+    Math.abs(taken.angle) > STRAIGHT && branch === sideOfAngle(taken.angle) && !isOneWay(roads, taken.edge);
+  return splaysOff ? { kind: 'turn' } : { kind: 'fork', branch };
 }
 
 function choiceAside(roads: RoadGraph, from: number, taken: WayOut, others: readonly WayOut[]): Choice | null {
   const merelyBends =
     isSameRoad(roads, from, taken.edge) &&
     others.every(({ angle }) => Math.abs(angle) > Math.abs(taken.angle) + STRAIGHT);
-  if (merelyBends) return null;
+  const merelyMerges = others.length === 0 && isLink(roads, from) && isFastRoad(roads, taken.edge);
+  if (merelyBends || merelyMerges) return null;
   const alike = others.filter(
     ({ angle }) => angle * taken.angle > 0 && Math.abs(angle) > SLIGHT && Math.abs(angle) <= SQUARE,
   );

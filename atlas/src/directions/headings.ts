@@ -1,6 +1,6 @@
 import { bearing, distanceM, type LatLng, turnAngle } from '@bjnav/core/geo';
 import { reverseOf, type RoadGraph, segmentOf, UNITS_PER_DEGREE } from '../pack';
-import { perGraph } from './perGraph';
+import { perGraph } from './caches';
 
 // Far enough to see past the kink that mappers draw at a junction, and near enough to be what a driver sees.
 const SIGHT_M = 20;

@@ -1,47 +1,52 @@
 import type { Bilingual } from '@bjnav/core/rules';
-import { type RoadGraph, segmentOf } from '../pack';
+import { segmentOf } from '../pack';
 import type { Drive } from './drive';
-import { isLink, isRoundabout } from './roadKinds';
-import { roadName, signedPlaces, textOf } from './roadNames';
+import { isLink, isRoundabout, isSameRoad, isUnnamed } from './roadKinds';
+import { bridgeName, roadName, signedPlaces, textOf } from './roadNames';
 
-type Reader = (roads: RoadGraph, edge: number) => Bilingual | null;
+/** Reads something of the drive's edge `i`. */
+type Reader = (drive: Drive, i: number) => Bilingual | null;
+
+const SAME_NAME_WITHIN_M = 3000;
 
 /** The first thing read from edge `from` on, within a distance and before edge `until`. */
 export function lookAhead(
-  { roads, edges, alongM }: Drive,
+  drive: Drive,
   read: Reader,
   from: number,
   withinM: number,
-  until = edges.length,
+  until = drive.edges.length,
 ): Bilingual | null {
-  for (let i = from; i < until && alongM[i] - alongM[from] <= withinM; i++) {
-    const found = read(roads, edges[i]);
+  for (let i = from; i < until && drive.alongM[i] - drive.alongM[from] <= withinM; i++) {
+    const found = read(drive, i);
     if (found) return found;
   }
   return null;
 }
 
 /** The last thing read before edge `from`, within a distance and not before edge `since`. */
-export function lookBack(
-  { roads, edges, alongM }: Drive,
-  read: Reader,
-  from: number,
-  withinM: number,
-  since: number,
-): Bilingual | null {
-  for (let i = from - 1; i >= since && alongM[from] - alongM[i + 1] <= withinM; i--) {
-    const found = read(roads, edges[i]);
+export function lookBack(drive: Drive, read: Reader, from: number, withinM: number, since: number): Bilingual | null {
+  for (let i = from - 1; i >= since && drive.alongM[from] - drive.alongM[i + 1] <= withinM; i--) {
+    const found = read(drive, i);
     if (found) return found;
   }
   return null;
 }
 
-/** A ramp or a roundabout may have a name, but it is not where anyone is going. */
-export const throughRoadName: Reader = (roads, edge) =>
-  isLink(roads, edge) || isRoundabout(roads, edge) ? null : roadName(roads, edge);
+/** A ramp or a roundabout is not where anyone is going. A piece with only a number takes the name that follows. */
+export const throughRoadName: Reader = ({ roads, edges, alongM }, i) => {
+  if (isLink(roads, edges[i]) || isRoundabout(roads, edges[i])) return null;
+  for (let ahead = i; ahead < edges.length && isSameRoad(roads, edges[i], edges[ahead]); ahead++) {
+    if (alongM[ahead] - alongM[i] > SAME_NAME_WITHIN_M) break;
+    if (!isUnnamed(roads, edges[ahead])) return roadName(roads, edges[ahead]);
+  }
+  return roadName(roads, edges[i]);
+};
+
+export const bridgeDriven: Reader = ({ roads, edges }, i) => bridgeName(roads, edges[i]);
 
 /** A sign faces the traffic that enters a segment forwards. */
-export const signText: Reader = (roads, edge) => {
-  const id = roads.destination[segmentOf(edge)];
-  return id === 0 || edge & 1 ? null : signedPlaces(textOf(roads, id));
+export const signText: Reader = ({ roads, edges }, i) => {
+  const id = roads.destination[segmentOf(edges[i])];
+  return id === 0 || edges[i] & 1 ? null : signedPlaces(textOf(roads, id));
 };

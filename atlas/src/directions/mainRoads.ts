@@ -9,10 +9,11 @@ const MOST_ROADS = 3;
 const LEAST_SHARE = 0.2;
 
 /** The roads on which most of the trip is driven, in driving order. A ring counts as one road under all its names. */
-export function mainRoads({ roads, edges, alongM }: Drive): Bilingual[] {
+export function mainRoads(drive: Drive): Bilingual[] {
+  const { roads, edges, alongM } = drive;
   const driven = new Map<string, { name: Bilingual; metres: number }>();
   for (let from = 0, to = 1; from < edges.length; from = to++) {
-    const name = ringNameOf(roads, edges[from]) ?? throughRoadName(roads, edges[from]);
+    const name = ringNameOf(roads, edges[from]) ?? throughRoadName(drive, from);
     if (!name) continue;
     while (to < edges.length && isSameRoad(roads, edges[from], edges[to])) to++;
     driven.set(name.zh, { name, metres: (driven.get(name.zh)?.metres ?? 0) + alongM[to] - alongM[from] });

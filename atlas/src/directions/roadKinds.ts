@@ -32,4 +32,6 @@ export function isSameRoad(roads: RoadGraph, a: number, b: number): boolean {
   return share(roads.name, a, b) || share(roads.ref, a, b);
 }
 
-export const isUnnamed = (roads: RoadGraph, edge: number): boolean => roads.name[segmentOf(edge)] === 0;
+/** A bridge's name is not the road's. */
+export const isUnnamed = ({ name, bridgeName }: RoadGraph, edge: number): boolean =>
+  name[segmentOf(edge)] === 0 || name[segmentOf(edge)] === bridgeName[segmentOf(edge)];

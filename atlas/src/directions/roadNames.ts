@@ -1,28 +1,27 @@
 import { ringName } from '@bjnav/core/phrases';
 import { type Bilingual, factBits, RINGS } from '@bjnav/core/rules';
 import { readString, type RoadGraph, segmentOf } from '../pack';
-import { perGraph } from './perGraph';
-import { isSideRoad, ringBit } from './roadKinds';
+import { memoized, perGraph } from './caches';
+import { everydayRoadName } from './everydayRoadName';
+import { isSideRoad, isUnnamed, ringBit } from './roadKinds';
 
 const RING_NAMES = new Map(RINGS.map((ring) => [factBits([`ring${ring}.on`]), ringName(ring)]));
 // Mappers' notes that stand where a name should: 入口, 南二环匝道, 12.
 const NOT_A_NAME = /^(?:[出入]口|[主辅]路|\d*)$|匝道$|掉头/;
 
-const decodedStrings = perGraph(() => new Map<number, string>());
+const decoder = perGraph((roads) => memoized((id: number) => readString(roads.strings, id)));
+export const textOf = (roads: RoadGraph, id: number): string => decoder(roads)(id);
 
-export function textOf(roads: RoadGraph, id: number): string {
-  const decoded = decodedStrings(roads);
-  let text = decoded.get(id);
-  if (text === undefined) decoded.set(id, (text = readString(roads.strings, id)));
-  return text;
-}
+const nameDecoder = perGraph((roads) =>
+  memoized((id: number) => (NOT_A_NAME.test(textOf(roads, id)) ? '' : everydayRoadName(textOf(roads, id)))),
+);
 
 /** The same words in both languages, as a sign shows them. */
 export const asSigned = (text: string): Bilingual => ({ zh: text, en: text });
 
 function mappedName(roads: RoadGraph, segment: number): Bilingual | null {
-  const zh = textOf(roads, roads.name[segment]);
-  return NOT_A_NAME.test(zh) ? null : { zh, en: textOf(roads, roads.nameEn[segment]) || zh };
+  const zh = nameDecoder(roads)(roads.name[segment]);
+  return zh ? { zh, en: textOf(roads, roads.nameEn[segment]) || zh } : null;
 }
 
 export function bridgeName(roads: RoadGraph, edge: number): Bilingual | null {
@@ -37,9 +36,9 @@ export const ringNameOf = (roads: RoadGraph, edge: number): Bilingual | undefine
 /** What a driver calls the road. A piece that carries only a bridge's name has none of its own. */
 export function roadName(roads: RoadGraph, edge: number): Bilingual | null {
   const segment = segmentOf(edge);
-  const name = roads.name[segment] === roads.bridgeName[segment] ? null : mappedName(roads, segment);
+  const name = isUnnamed(roads, edge) ? null : mappedName(roads, segment);
   const ring = ringNameOf(roads, edge);
-  if (ring) return name?.zh.includes(ring.zh) ? name : ring;
+  if (ring) return name?.zh.includes(ring.zh) && name.zh !== ring.zh ? name : ring;
   if (!name)
     return roads.ref[segment] && !roads.bridgeName[segment] ? asSigned(textOf(roads, roads.ref[segment])) : null;
   // A ring's 辅路 is often mapped under the ring's own name.

@@ -1,6 +1,6 @@
 import { distanceM } from '@bjnav/core/geo';
 import { ordinal, ringName } from '@bjnav/core/phrases';
-import { type Bilingual, factBits, RINGS } from '@bjnav/core/rules';
+import { type Bilingual, factBits, type Language, RINGS } from '@bjnav/core/rules';
 import { asSigned } from '../../directions/roadNames';
 import { cleanNames, type Names } from '../../import/names';
 import type { MapFeature, RoadGraph } from '../../pack';
@@ -16,7 +16,21 @@ const ROADSIDE_M = 600;
 const FARTHEST_HINT_M = 3000;
 
 const inBothLanguages = ({ name, nameEn }: Names): Bilingual => ({ zh: name, en: nameEn || name });
-const near = ({ zh, en }: Bilingual): Bilingual => ({ zh: `近${zh}`, en: `near ${en}` });
+const inLanguage = (parts: readonly Bilingual[], lang: Language): string[] => parts.map((part) => part[lang]);
+
+interface Address {
+  place: Place;
+  parts: Bilingual[];
+  near: Bilingual[];
+}
+
+function worded({ parts, near }: Address, lang: Language): string {
+  const names = inLanguage(near, lang);
+  const nearby = lang === 'zh' ? `近${names.join('、')}` : `near ${names.join(' and ')}`;
+  return inLanguage(parts, lang)
+    .concat(near.length > 0 ? nearby : [])
+    .join(' · ');
+}
 
 /** From the centre outwards; the first whose facts a road has is the band that it lies in. */
 const RING_BANDS = RINGS.flatMap((ring, i) => {
@@ -61,29 +75,28 @@ export function addressLines(
   const bandOf = bandFinder(map.roads);
   const spotTree = openPointTree(packPointTree(map.roadSpots));
 
-  const lines = places.map((place) => {
-    const spot: RoadSpot | undefined = map.roadSpots[spotTree.nearest(place, FARTHEST_HINT_M) ?? -1];
-    const isRoadside = spot && spot.name.zh !== place.name && distanceM(place, spot) <= ROADSIDE_M;
-    const street = place.street ? asSigned(place.street) : isRoadside && near(spot.name);
-    const whereabouts = place.kind === KINDS.district ? [] : [districtOf(place), spot && bandOf(spot.segment), street];
-    return {
-      place,
-      isVague: whereabouts.length > 0 && !street,
-      parts: [place.kind.label, ...whereabouts.filter((part) => !!part)],
-    };
-  });
-
-  const joined = (parts: readonly Bilingual[], lang: keyof Bilingual): string =>
-    parts.map((part) => part[lang]).join(' · ');
-  for (const alike of groupBy(lines, ({ place, parts }) => place.name + joined(parts, 'zh')).values()) {
-    for (const { place, parts, isVague } of alike) {
-      if (alike.length === 1 && !isVague) continue;
-      const neighbour = placeTree.nearest(place, FARTHEST_HINT_M, (other) => {
-        const { name, kind } = places[other];
-        return kind.weight >= KINDS.housing.weight && kind !== KINDS.road && name !== place.name;
-      });
-      if (neighbour !== undefined) parts.push(near(inBothLanguages(places[neighbour])));
-    }
+  function addNeighbour({ place, near }: Address): void {
+    const neighbour = placeTree.nearest(place, FARTHEST_HINT_M, (other) => {
+      const { name, kind } = places[other];
+      return (
+        kind.weight >= KINDS.housing.weight && kind !== KINDS.road && kind !== KINDS.district && name !== place.name
+      );
+    });
+    if (neighbour !== undefined) near.push(inBothLanguages(places[neighbour]));
   }
-  return lines.map(({ parts }) => ({ zh: joined(parts, 'zh'), en: joined(parts, 'en') }));
+
+  const addresses = places.map((place): Address => {
+    const { kind, name, street } = place;
+    if (kind === KINDS.district) return { place, parts: [kind.label], near: [] };
+    const spot: RoadSpot | undefined = map.roadSpots[spotTree.nearest(place, FARTHEST_HINT_M) ?? -1];
+    const parts = [kind.label, districtOf(place), spot && bandOf(spot.segment), street ? asSigned(street) : null];
+    const isRoadside = spot && !street && spot.name.zh !== name && distanceM(place, spot) <= ROADSIDE_M;
+    return { place, parts: parts.filter((part) => !!part), near: isRoadside ? [spot.name] : [] };
+  });
+  const isVague = ({ place, near }: Address): boolean =>
+    near.length === 0 && !place.street && place.kind !== KINDS.district;
+  for (const alike of groupBy(addresses, (address) => address.place.name + worded(address, 'zh')).values()) {
+    (alike.length > 1 ? alike : alike.filter(isVague)).forEach(addNeighbour);
+  }
+  return addresses.map((address) => ({ zh: worded(address, 'zh'), en: worded(address, 'en') }));
 }

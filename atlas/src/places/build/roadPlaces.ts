@@ -60,7 +60,6 @@ function asPlace(roads: RoadGraph, kind: Kind, spots: readonly RoadSpot[]): Plac
   const { lat, lng, name, segment } = spots.reduce((best, spot) =>
     distanceM(spot, centre) < distanceM(best, centre) ? spot : best,
   );
-  const ref = textOf(roads, roads.ref[segment]);
   const forClass = isSideRoad(roads, 2 * segment) ? 0 : Math.max(0, RoadClass.unclassified - roads.roadClass[segment]);
   return {
     lat,
@@ -68,7 +67,10 @@ function asPlace(roads: RoadGraph, kind: Kind, spots: readonly RoadSpot[]): Plac
     name: name.zh,
     nameEn: name.en === name.zh ? '' : name.en,
     kind,
-    otherNames: ref && kind === KINDS.road ? [ref] : [],
+    otherNames:
+      kind === KINDS.road
+        ? [roads.name, roads.ref].map((column) => textOf(roads, column[segment])).filter((text) => !text.endsWith('桥'))
+        : [],
     street: '',
     standing: forClass + clamp(Math.log2(sum('lengthM') / 1000), 0, 5),
   };

@@ -1,13 +1,13 @@
 import { ringName } from '@bjnav/core/phrases';
 import { RINGS } from '@bjnav/core/rules';
+import { memoized } from '../../directions/caches';
+import { everydayRoadName } from '../../directions/everydayRoadName';
 import type { Tags } from '../../pack';
 import { hasHan, unitsOf } from '../fold';
-import { memoized } from './memoized';
 import { spellUnits } from './spelling';
 
 const PARTS: Tags = { 东: 'East', 南: 'South', 西: 'West', 北: 'North', 中: 'Middle' };
 const KIND_WORDS: Tags = {
-  高速公路: 'Expressway',
   高速路: 'Expressway',
   高速: 'Expressway',
   快速路: 'Expressway',
@@ -52,10 +52,10 @@ function translate(name: string): string {
   const ring = RINGS.map(ringName).find(({ zh }) => zh === ringText);
   const [, stem = name, part = '', kind = ''] = ROAD.exec(name) ?? [];
   const words = ring
-    ? [PARTS[side], ring.en, 'Road', PARTS[section]]
+    ? [PARTS[side], ring.en, PARTS[section], 'Road']
     : [STEMS[stem] ?? asWord(stem), PARTS[part], KIND_WORDS[kind]];
   return words.filter(Boolean).join(' ');
 }
 
-/** An English name for a road that the map names in Chinese only: `Zhongguancun East Road`, `North 4th Ring Road West`. */
-export const romanize = memoized(translate);
+/** An English name for a road that the map names in Chinese only: `Zhongguancun East Road`, `North 4th Ring West Road`. */
+export const romanize = memoized((name: string) => translate(everydayRoadName(name)));

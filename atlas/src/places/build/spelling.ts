@@ -1,6 +1,6 @@
 import { pinyin } from 'pinyin-pro';
+import { memoized } from '../../directions/caches';
 import { unitsOf } from '../fold';
-import { memoized } from './memoized';
 
 /** How characters with several readings are mostly read in Beijing's place names: 十里堡, 京藏高速, 大栅栏. */
 const LOCAL_READINGS = new Map(
@@ -20,7 +20,7 @@ const LOCAL_READINGS = new Map(
 );
 
 /** Without its tone. A keyboard has v for ü. */
-const spell = memoized((toned) => ({
+const spell = memoized((toned: string) => ({
   plain: unitsOf(toned).join(''),
   typed: unitsOf(toned.replace(/[üǖǘǚǜ]/, 'v')).join(''),
 }));

@@ -7,7 +7,8 @@ function exitsPassed({ roads, edges }: Drive, entry: Step, exit: Step): number {
     isDrivable(roads, edge) && !isRoundabout(roads, edge) && !isDriveway(roads, edge);
   return edges
     .slice(entry.first + 1, exit.first)
-    .filter((edge) => edgesLeaving(roads, startNode(roads, edge)).some(isExit)).length;
+    .filter((onward) => edgesLeaving(roads, startNode(roads, onward)).some((edge) => edge !== onward && isExit(edge)))
+    .length;
 }
 
 /** Gives a roundabout's entry and exit the exit's number. Entries and driveways are not counted. */
@@ -18,3 +19,14 @@ export const countRoundaboutExits = (drive: Drive, steps: Step[]): Step[] =>
     if (entry?.kind !== 'roundabout' || exit?.kind !== 'roundabout-exit') return step;
     return { ...step, exitNumber: exitsPassed(drive, entry, exit) + 1 };
   });
+
+const UNTAGGED_ARC_M = 30;
+
+const isGap = ({ alongM }: Drive, exit?: Step, entry?: Step): boolean =>
+  exit?.kind === 'roundabout-exit' &&
+  entry?.kind === 'roundabout' &&
+  alongM[entry.first] - alongM[exit.first] <= UNTAGGED_ARC_M;
+
+/** A short arc that lacks the tag does not take the car off the roundabout. */
+export const mendRoundabouts = (drive: Drive, steps: Step[]): Step[] =>
+  steps.filter((step, i) => !isGap(drive, step, steps[i + 1]) && !isGap(drive, steps[i - 1], step));

@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { romanize } from '../build/romanize';
+
+test.each(
+  Object.entries({
+    中关村东路: 'Zhongguancun East Road',
+    东长安街: "Dongchang'an Street",
+    十里堡路: 'Shilipu Road',
+    北四环西路辅路: 'North 4th Ring West Road service road',
+    六环路: '6th Ring Road',
+    西环路: 'Xihuan Road',
+    首都机场高速公路: 'Capital Airport Expressway',
+    G6辅路: 'G6 service road',
+    '798西路': '798 West Road',
+    百花深处: 'Baihuashenchu',
+    'Zhufang Lu': '',
+  }),
+)('%s is %j', (name, english) => expect(romanize(name)).toBe(english));
