@@ -17,7 +17,7 @@ const FORM_COSTS: Record<number, number> = {
   [KeyForm.category]: 0,
 };
 
-// Two letters, or letters read loosely, fit so many keys that only a well-known place can be meant.
+// One character, two letters or letters read loosely fit so many keys that only a well-known place can be meant.
 const WELL_KNOWN_POSTINGS = 3000;
 
 /** Offers the shortlist every place with a key that the text fits, less `cost`. Says whether any did. */
@@ -28,7 +28,7 @@ export function scanKeys(keys: KeyIndex, typed: string, matcher: Matcher, shortl
   const lastLiteral = typed.charCodeAt(literal - 1);
   const firstBucket = bucketOf(first, literal > 1 ? typed.charCodeAt(1) : 0);
   const endBucket = firstBucket + (isLetter(first) && literal === 1 ? BUCKETS_PER_LETTER : 1);
-  const isVague = isLetter(first) && literal <= 2;
+  const isVague = typed.length === 1 || (isLetter(first) && literal <= 2);
   const share = isVague ? Math.min(1, WELL_KNOWN_POSTINGS / (bucketStart[endBucket] - bucketStart[firstBucket])) : 1;
 
   let found = false;

@@ -4,31 +4,47 @@ import type { Key } from './keysOf';
 
 type KeyText = Omit<KeyIndex, 'bucketStart' | 'postings'>;
 
-function layOut(placeCount: number, keysOfPlace: (place: number) => Key[]): KeyText {
-  const [codes, unitStarts, place, form, coreStart, coreEnd]: number[][] = [[], [], [], [], [], []];
-  const start = [0];
-  for (let owner = 0; owner < placeCount; owner++) {
-    for (const key of keysOfPlace(owner)) {
-      const from = codes.length;
-      const offsets = [0];
-      for (const unit of key.units) {
-        if (codes.length - from + unit.length > MAX_KEY_LENGTH) break;
-        unitStarts.push(codes.length);
-        for (let i = 0; i < unit.length; i++) codes.push(unit.charCodeAt(i));
-        offsets.push(codes.length - from);
-      }
-      start.push(codes.length);
-      place.push(owner);
-      form.push(key.form);
-      coreStart.push(offsets[key.core[0]] ?? 0);
-      coreEnd.push(offsets[key.core[1]] ?? codes.length - from);
+const SPACE = ' '.charCodeAt(0);
+
+/** Takes each key with spaces between its units, which needs far less memory than a list of them. */
+function packText(spacedKeys: readonly string[], length: number): Pick<KeyText, 'text' | 'startsUnit'> {
+  const text = new Uint16Array(length);
+  const startsUnit = new Uint8Array(length + 1).fill(1, -1);
+  let at = 0;
+  for (const spaced of spacedKeys) {
+    startsUnit[at] = 1;
+    for (let i = 0; i < spaced.length; i++) {
+      if (spaced.charCodeAt(i) === SPACE) startsUnit[at] = 1;
+      else text[at++] = spaced.charCodeAt(i);
     }
   }
-  const startsUnit = new Uint8Array(codes.length + 1).fill(1, -1);
-  for (const at of unitStarts) startsUnit[at] = 1;
+  return { text, startsUnit };
+}
+
+function offsetOf({ units }: Key, unit: number): number {
+  let offset = 0;
+  for (let i = 0; i < unit && i < units.length; i++) offset += units[i].length;
+  return offset;
+}
+
+function layOut(placeCount: number, keysOfPlace: (place: number) => Key[]): KeyText {
+  const [place, form, coreStart, coreEnd]: number[][] = [[], [], [], []];
+  const start = [0];
+  const spacedKeys: string[] = [];
+  for (let owner = 0; owner < placeCount; owner++) {
+    for (const key of keysOfPlace(owner)) {
+      const length = offsetOf(key, key.units.length);
+      if (length > MAX_KEY_LENGTH) continue;
+      spacedKeys.push(key.units.join(' '));
+      start.push(start[place.length] + length);
+      place.push(owner);
+      form.push(key.form);
+      coreStart.push(offsetOf(key, key.core[0]));
+      coreEnd.push(offsetOf(key, key.core[1]));
+    }
+  }
   return {
-    text: new Uint16Array(codes),
-    startsUnit,
+    ...packText(spacedKeys, start[place.length]),
     start: new Uint32Array(start),
     place: new Uint32Array(place),
     form: new Uint8Array(form),

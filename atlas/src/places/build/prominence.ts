@@ -44,17 +44,21 @@ const trueOwners = (namesakes: readonly Lender[]): Lender[] =>
       !namesakes.some((other) => LANDMARK_KINDS.has(other.place.kind) && isNear(other.place, place)),
   );
 
+/** A small number for two characters, to rule most positions out before any text is cut. */
+const pairAt = (text: string, at: number): number => (text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1);
+
 /** How many places nearby carry each place's name in theirs, as 天坛东门 and 天坛医院 do. */
 function countBorrowers(places: readonly Place[]): Map<Place, number> {
   const lenders = [...groupBy(places.flatMap(lendersOf), ({ core }) => core).values()]
     .filter((namesakes) => namesakes.length <= MOST_NAMESAKES)
     .flatMap(trueOwners);
   const byCore = groupBy(lenders, ({ core }) => core);
+  const openings = new Set(lenders.map(({ core }) => pairAt(core, 0)));
   const counts = new Map<Place, number>();
   for (const borrower of places) {
     const { name } = borrower;
-    if (!hasHan(name)) continue;
     for (let from = 0; from < name.length - 1; from++) {
+      if (!openings.has(pairAt(name, from))) continue;
       for (let to = from + 2; to <= Math.min(name.length, from + LONGEST_BORROWED_NAME); to++) {
         for (const { place, share } of byCore.get(name.slice(from, to)) ?? []) {
           if (place.name === name || !isNear(place, borrower)) continue;
