@@ -16,7 +16,7 @@ import { useLoad } from '@/hooks/useRequest';
 import { useStrings } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function PermitsScreen({ navigation }: ScreenProps<'Permits'>): ReactElement {
+export function PermitsScreen({ navigation, route }: ScreenProps<'Permits'>): ReactElement {
   const t = useStrings(strings);
   const applications = useAppSelector(({ permits }) => permits.applications);
   const linked = useAppSelector(selectLinked);
@@ -28,7 +28,7 @@ export function PermitsScreen({ navigation }: ScreenProps<'Permits'>): ReactElem
       icon="add"
       label={t.newApplication}
       disabled={!linked}
-      onPress={() => navigation.navigate('NewPermit')}
+      onPress={() => navigation.navigate('NewPermit', route.params)}
     />
   );
   return (

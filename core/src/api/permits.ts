@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type HeldPermit, permitTypeSchema } from '../rules';
-import { addDays, beijingInstant } from '../time';
+import { addDays, beijingInstant, beijingIso } from '../time';
 import { instantSchema } from './common';
 
 export const NO_RESULT_NOTE = 'check official channel';
@@ -74,6 +74,15 @@ export const standInDecisionSchema = z.object({
   validTo: z.iso.date().startsWith('2').optional(),
 });
 export type StandInDecision = z.infer<typeof standInDecisionSchema>;
+
+export function reminderOf(
+  { id, status, validTo }: Pick<PermitApplication, 'id' | 'status' | 'validTo'>,
+  { enabled, leadDays }: ReminderChoice,
+): PermitApplication['reminder'] {
+  const scheduledAt =
+    enabled && status === 'approved' && validTo ? beijingIso(reminderInstant(validTo, leadDays)) : null;
+  return { applicationId: id, enabled, leadDays, scheduledAt };
+}
 
 /** The approved applications for a plate, as the rules take them. */
 export function permitsHeld(applications: readonly PermitApplication[], plate: string): HeldPermit[] {

@@ -1,28 +1,27 @@
-import { type PermitApplication, type PermitStatus, type ReminderChoice, reminderInstant } from '@bjnav/core/api';
+import {
+  type PermitApplication,
+  permitApplicationSchema,
+  type PermitStatus,
+  type ReminderChoice,
+  reminderOf,
+} from '@bjnav/core/api';
 import { isoInstant } from '../accounts/instant';
 import type { ApplicationRow } from '../db/accountTables';
 import type { Db } from '../db/database';
 import { HttpError } from '../http/errors';
 
-export const historyOf = (row: Pick<ApplicationRow, 'history'>): PermitApplication['history'] =>
-  JSON.parse(row.history);
+export const historyOf = (row: ApplicationRow): PermitApplication['history'] => JSON.parse(row.history);
 
-export function toApplication(row: ApplicationRow): PermitApplication {
-  const { id, uid, vehicleId, plate, permitType, requestedStart, days } = row;
-  const { status, note, officialRef, validFrom, validTo, reminderLeadDays: leadDays } = row;
-  const enabled = row.reminderEnabled === 1;
-  const scheduledAt =
-    enabled && status === 'approved' && validTo ? isoInstant(reminderInstant(validTo, leadDays)) : null;
-  return {
-    ...{ id, uid, vehicleId, plate, permitType, requestedStart, days },
-    ...{ status, note, officialRef, validFrom, validTo },
+/** The schema leaves out the columns that are the server's own business. */
+export const toApplication = (row: ApplicationRow): PermitApplication =>
+  permitApplicationSchema.parse({
+    ...row,
     lastCheckedAt: isoInstant(row.lastCheckedAt),
     history: historyOf(row),
     simulated: row.simulated === 1,
     unannounced: row.unannounced === 1,
-    reminder: { applicationId: id, enabled, leadDays, scheduledAt },
-  };
-}
+    reminder: reminderOf(row, { enabled: row.reminderEnabled === 1, leadDays: row.reminderLeadDays }),
+  } satisfies PermitApplication);
 
 const noSuchApplication = (): HttpError =>
   new HttpError(404, 'no_such_application', 'This account has no such application.');

@@ -2,6 +2,7 @@ import { type User, userSchema, type Vehicle, vehicleSchema } from '@bjnav/core/
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@/app/store';
+import { vehicleRemoved } from '@/features/vehicles/vehiclesSlice';
 
 export const accountStateSchema = z.object({
   user: userSchema.nullable(),
@@ -9,12 +10,20 @@ export const accountStateSchema = z.object({
   expired: z.boolean(),
   /** The account's vehicles as last seen on the server. Where the device's differ, the change has yet to be sent. */
   serverVehicles: z.array(vehicleSchema),
+  /** Deletions yet to be sent. A vehicle that is merely missing, as from damaged storage, is fetched again instead. */
+  removedVehicleIds: z.array(z.string()),
   /** Unsent comments, by point id. */
   commentDrafts: z.record(z.string(), z.string()),
 });
 type AccountState = z.infer<typeof accountStateSchema>;
 
-const initialState: AccountState = { user: null, expired: false, serverVehicles: [], commentDrafts: {} };
+const initialState: AccountState = {
+  user: null,
+  expired: false,
+  serverVehicles: [],
+  removedVehicleIds: [],
+  commentDrafts: {},
+};
 
 const slice = createSlice({
   name: 'account',
@@ -32,6 +41,7 @@ const slice = createSlice({
     },
     serverVehicleDropped(state, { payload }: PayloadAction<string>) {
       state.serverVehicles = state.serverVehicles.filter(({ id }) => id !== payload);
+      state.removedVehicleIds = state.removedVehicleIds.filter((id) => id !== payload);
     },
     commentDrafted(state, { payload: { pointId, text } }: PayloadAction<{ pointId: string; text: string }>) {
       if (text) state.commentDrafts[pointId] = text;
@@ -39,6 +49,10 @@ const slice = createSlice({
     },
     signedOut: () => initialState,
   },
+  extraReducers: (builder) =>
+    builder.addCase(vehicleRemoved, (state, { payload }) => {
+      if (state.user) state.removedVehicleIds.push(payload);
+    }),
 });
 
 export const accountReducer = slice.reducer;

@@ -2,28 +2,25 @@ import type { Vehicle } from '@bjnav/core/api';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '@/app/store';
 import { selectVehicles } from '@/features/vehicles/vehiclesSlice';
+import { selectUser } from './accountSlice';
 
-export interface VehicleChange {
-  kind: 'save' | 'remove';
-  vehicle: Vehicle;
-}
+type VehicleChange = { kind: 'save'; vehicle: Vehicle } | { kind: 'remove'; id: string };
 
 const FIELDS = ['id', 'plate', 'plateType', 'energy', 'nonlocal', 'truck'] as const;
 
-export const selectAccountVehicles = createSelector([selectVehicles], (vehicles) =>
-  vehicles.filter(({ ownerId }) => ownerId !== null),
+export const selectAccountVehicles = createSelector([selectVehicles, selectUser], (vehicles, user) =>
+  vehicles.filter(({ ownerId }) => ownerId === user?.uid),
 );
 
-export const selectDeviceOnlyVehicles = createSelector([selectVehicles], (vehicles) =>
-  vehicles.filter(({ ownerId }) => ownerId === null),
+export const selectDeviceOnlyVehicles = createSelector([selectVehicles, selectUser], (vehicles, user) =>
+  vehicles.filter(({ ownerId }) => ownerId !== user?.uid),
 );
 
 /** The next thing that the server has not been told. It is read from the state, so an edit made offline is never lost. */
 export function selectVehicleChange(state: RootState): VehicleChange | null {
   const here = selectAccountVehicles(state);
-  const there = state.account.serverVehicles;
-  const removed = there.find(({ id }) => !here.some((vehicle) => vehicle.id === id));
-  if (removed) return { kind: 'remove', vehicle: removed };
+  const { serverVehicles: there, removedVehicleIds } = state.account;
+  if (removedVehicleIds.length > 0) return { kind: 'remove', id: removedVehicleIds[0] };
 
   const changed = here.filter((vehicle) => !there.some((held) => FIELDS.every((key) => held[key] === vehicle[key])));
   // The server holds a plate once, so a vehicle that takes over another's plate waits for that one to give it up.

@@ -34,7 +34,7 @@ const save =
   };
 
 const remove =
-  ({ id }: Vehicle): AppThunk<Promise<void>> =>
+  (id: string): AppThunk<Promise<void>> =>
   async (dispatch) => {
     await vehiclesApi.remove(id);
     dispatch(serverVehicleDropped(id));
@@ -48,8 +48,8 @@ const adopt =
     const vehicles = listed.filter(({ plate }) => !kept.some((vehicle) => vehicle.plate === plate));
     for (const { id } of selectAccountVehicles(getState())) {
       if (vehicles.some((vehicle) => vehicle.id === id)) continue;
-      dispatch(serverVehicleDropped(id));
       dispatch(vehicleRemoved(id));
+      dispatch(serverVehicleDropped(id));
     }
     for (const vehicle of vehicles) {
       if (shallowEqual(vehicle, selectVehicle(getState(), vehicle.id))) continue;
@@ -70,7 +70,7 @@ const exchange: AppThunk<Promise<void>> = async (dispatch, getState) => {
   for (;;) {
     const change = selectVehicleChange(getState());
     if (change) {
-      await dispatch({ save, remove }[change.kind](change.vehicle));
+      await dispatch(change.kind === 'save' ? save(change.vehicle) : remove(change.id));
       continue;
     }
     const { vehicles } = await vehiclesApi.list();

@@ -25,7 +25,9 @@ export function PermitCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
         icon="document-text"
         title={t.card}
         subtitle={vehicle.nonlocal ? invitation : t.cardNotNeeded}
-        onPress={() => navigation.navigate(signedIn ? 'Permits' : 'SignIn')}
+        onPress={() =>
+          signedIn ? navigation.navigate('Permits', { vehicleId: vehicle.id }) : navigation.navigate('SignIn')
+        }
       />
       {applications.map((application) => (
         <Fragment key={application.id}>

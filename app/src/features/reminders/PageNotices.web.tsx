@@ -37,7 +37,8 @@ export function PageNotices(): ReactElement {
 const styles = StyleSheet.create({
   top: {
     position: 'absolute',
-    top: 0,
+    // Below the header, so that the way back stays in reach.
+    top: sizes.row,
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
