@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { type MapReply, type PointsReply, routeQueryString } from '@bjnav/core/api';
 import type { LatLng } from '@bjnav/core/geo';
+import { TILE_TEMPLATE, tileFile, worldX, worldY } from '@bjnav/core/tiles';
 import { beijingInstant, HOUR_MS } from '@bjnav/core/time';
 import fc from 'fast-check';
 import type { ServingProcess } from '../../server/src/testing/bjnavProcess';
@@ -32,11 +33,9 @@ const visit = fc.record({
   signsIn: fc.nat(3).map((draw) => draw === 0),
 });
 
-function tileAt(template: string, { lat, lng }: LatLng, zoom: number): string {
-  const x = (lng + 180) / 360;
-  const y = (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
-  const cell = (share: number): string => String(Math.floor(share * 2 ** zoom));
-  return template.replace('{z}', String(zoom)).replace('{x}', cell(x)).replace('{y}', cell(y));
+function tileAt(tilePath: string, { lat, lng }: LatLng, z: number): string {
+  const [x, y] = [worldX(lng), worldY(lat)].map((share) => Math.floor(share * 2 ** z));
+  return tilePath.replace(TILE_TEMPLATE, tileFile({ z, x, y }));
 }
 
 const residentMb = (pid: number): number =>

@@ -1,2 +1,2 @@
-export * from './findEntries';
+export * from './entryFinder';
 export * from './nearestMainRoad';

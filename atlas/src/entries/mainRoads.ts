@@ -14,7 +14,7 @@ const MAX_BEND_DEGREES = 40;
 
 /** A carriageway of an expressway or an arterial road. */
 export const isMainRoad = (roads: RoadGraph, edge: number): boolean =>
-  roads.roadClass[segmentOf(edge)] <= RoadClass.primary &&
+  roads.roadClass[segmentOf(edge)] <= RoadClass.secondary &&
   !hasFlag(roads, edge, RoadFlag.link | RoadFlag.sideRoad | RoadFlag.endsOnly);
 
 /** The main road that goes most nearly straight on from the end of `edge`, whichever way its traffic runs. */

@@ -1,18 +1,15 @@
 import { beforeAll, expect, it } from 'vitest';
 import { serveBjnav } from '../../../server/src/testing/bjnavProcess';
-import { cleanUpLater, scratchDir } from '../../../server/src/testing/cleanUp';
+import { emptyDatabase, scratchDir } from '../../../server/src/testing/cleanUp';
 import { scratchFile } from '../../../server/src/testing/files';
 import { smallExtract } from '../../../server/src/testing/smallExtract';
-import { createTestDatabase } from '../../../server/src/testing/testDatabase';
 import { killDuringImport } from '../killDuringImport';
 import { killDuringWrites } from '../killDuringWrites';
 import { applyLoad } from '../load';
 
 let site;
 beforeAll(async () => {
-  const database = await createTestDatabase();
-  cleanUpLater(database.drop);
-  site = { dataDir: scratchDir(), env: database.env };
+  site = { dataDir: scratchDir(), env: await emptyDatabase() };
 });
 
 it('keeps a working map when an import is killed', async () => {

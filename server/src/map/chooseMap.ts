@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { extractId } from '@bjnav/atlas/import';
-import { SAMPLE_MAP_ID } from '@bjnav/atlas/sample';
+import { SAMPLE_MAP_ID } from '@bjnav/atlas/pack';
 import type { ServerConfig } from '../config';
 import { InputError } from '../inputError';
 import { checkInputFile } from '../tables/checkInputFile';

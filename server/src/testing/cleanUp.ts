@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeEach } from 'vitest';
+import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 const pending: (() => unknown)[] = [];
 
@@ -24,4 +25,11 @@ export function scratchDir(): string {
   const path = mkdtempSync(join(tmpdir(), 'bjnav-'));
   cleanUpLater(() => rmSync(path, { recursive: true, force: true, maxRetries: 5 }));
   return path;
+}
+
+/** The settings that select a database of the test's own. */
+export async function emptyDatabase(): Promise<TestDatabase['env']> {
+  const { env, drop } = await createTestDatabase();
+  cleanUpLater(drop);
+  return env;
 }

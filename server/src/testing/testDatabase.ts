@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import pg from 'pg';
+import type { ServerContext } from '../context';
 
 async function execute(url: string, statement: string): Promise<void> {
   const client = new pg.Client(url);
@@ -25,4 +27,13 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     env: { DATABASE_URL: url.href },
     drop: () => execute(shared, `drop schema if exists ${schema}, ${schema}_demo cascade`),
   };
+}
+
+/** The server's own tables. Kysely's introspection would also list, and trip over, those of tests that run alongside. */
+export async function tableNames({ db, config }: ServerContext): Promise<string[]> {
+  const query =
+    config.database.kind === 'sqlite'
+      ? "select name from sqlite_master where type = 'table' order by 1"
+      : 'select tablename as name from pg_tables where schemaname = current_schema() order by 1';
+  return (await sql.raw<{ name: string }>(query).execute(db)).rows.map(({ name }) => name);
 }

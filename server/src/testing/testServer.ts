@@ -3,10 +3,10 @@ import { asciiMap } from '@bjnav/atlas/testing';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import type { Clock } from '../clock';
 import { readConfig } from '../config';
+import { connect, type Db } from '../db/database';
 import { loadMap } from '../map/loadedMap';
 import { createServer, type Server, type ServerParts } from '../server';
-import { cleanUpLater, scratchDir } from './cleanUp';
-import { createTestDatabase } from './testDatabase';
+import { cleanUpLater, emptyDatabase, scratchDir } from './cleanUp';
 
 export interface TestClock extends Clock {
   set(atMs: number): void;
@@ -49,6 +49,8 @@ export interface TestServerOptions {
   env?: NodeJS.ProcessEnv;
   /** A single street, when left out. */
   pack?: MapPack;
+  /** Runs on the empty database, before the server has migrated it. */
+  fillDatabase?(db: Db): Promise<void>;
 }
 
 function testClock(): TestClock {
@@ -96,13 +98,20 @@ async function start(parts: ServerParts & { clock: TestClock }): Promise<TestSer
 }
 
 /** The real server on an empty database: PostgreSQL when `TEST_DATABASE_URL` is set, and otherwise SQLite. */
-export async function startTestServer({ demo, env, pack = oneStreet() }: TestServerOptions = {}): Promise<TestServer> {
+export async function startTestServer({
+  demo,
+  env,
+  pack = oneStreet(),
+  fillDatabase,
+}: TestServerOptions = {}): Promise<TestServer> {
   const data = scratchDir();
-  const database = await createTestDatabase();
-  cleanUpLater(database.drop);
   const config = readConfig(
     { data, demo },
-    { BJNAV_WEB_DIR: scratchDir(), BJNAV_LOG_LEVEL: 'debug', ...database.env, ...env },
+    { BJNAV_WEB_DIR: scratchDir(), BJNAV_LOG_LEVEL: 'debug', ...(await emptyDatabase()), ...env },
   );
+  if (fillDatabase) {
+    const db = await connect(config.database);
+    await fillDatabase(db).finally(() => db.destroy());
+  }
   return start({ config, map: loadMap(encodePack(pack)), clock: testClock() });
 }

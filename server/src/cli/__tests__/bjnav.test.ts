@@ -2,17 +2,14 @@ import { readFileSync } from 'node:fs';
 import { routeReplySchema } from '@bjnav/core/api';
 import { beforeAll, expect, it } from 'vitest';
 import { runBjnav, serveBjnav } from '../../testing/bjnavProcess';
-import { cleanUpLater, scratchDir } from '../../testing/cleanUp';
+import { cleanUpLater, emptyDatabase, scratchDir } from '../../testing/cleanUp';
 import { editedRules, exampleFile, scratchFile } from '../../testing/files';
-import { createTestDatabase } from '../../testing/testDatabase';
 
 const EVENTUALLY = { timeout: 30_000 };
 let data, env, first, second;
 
 beforeAll(async () => {
-  const database = await createTestDatabase();
-  cleanUpLater(database.drop);
-  [data, env] = [scratchDir(), database.env];
+  [data, env] = [scratchDir(), await emptyDatabase()];
   [first, second] = await Promise.all([serveBjnav(['--data', data], env), serveBjnav(['--data', data], env)]);
   cleanUpLater(() => Promise.all([first.stop(), second.stop()]));
 });

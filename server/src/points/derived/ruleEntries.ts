@@ -1,4 +1,4 @@
-import { findEntries } from '@bjnav/atlas/entries';
+import { entryFinder } from '@bjnav/atlas/entries';
 import type { MapPack } from '@bjnav/atlas/pack';
 import { headingAt, positionAt } from '@bjnav/core/geo';
 import { formatActiveHours, type Rule, type Rulebook, type VehicleKind } from '@bjnav/core/rules';
@@ -24,12 +24,13 @@ function hoursOf({ days, hours }: Rule): string | null {
 
 /** A point for each ban at each main entry to its zone. */
 export function ruleEntryPoints(pack: MapPack, { zones, rules }: Rulebook): PointDraft[] {
+  const entriesTo = entryFinder(pack);
   const bans = rules.filter(({ kind }) => kind === 'ban');
   const spreadM = SET_BACK_M + bans.length * SPACING_M;
   return zones.flatMap((zone) => {
     const zoneBans = bans.filter((rule) => rule.zone === zone.id);
     if (zoneBans.length === 0) return [];
-    return findEntries(pack, zone).flatMap(({ road, roadEn, side, inward }) =>
+    return entriesTo(zone).flatMap(({ road, roadEn, side, inward }) =>
       zoneBans.map((rule) => {
         const alongM = (SET_BACK_M + bans.indexOf(rule) * SPACING_M) * Math.min(1, inward.lengthM / spreadM);
         return derivedPoint({

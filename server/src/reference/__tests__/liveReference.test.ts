@@ -3,9 +3,8 @@ import { connect, createServer } from 'node:net';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { saveRules } from '../../rules/store';
-import { cleanUpLater } from '../../testing/cleanUp';
+import { cleanUpLater, emptyDatabase } from '../../testing/cleanUp';
 import { editedRules } from '../../testing/files';
-import { createTestDatabase } from '../../testing/testDatabase';
 import { startTestServer } from '../../testing/testServer';
 import { zonedMap } from '../../testing/zonedMap';
 
@@ -83,9 +82,7 @@ async function relayTo(databaseUrl) {
 }
 
 it.runIf(process.env.TEST_DATABASE_URL)('serves guests while PostgreSQL is down, and recovers by itself', async () => {
-  const database = await createTestDatabase();
-  cleanUpLater(database.drop);
-  const relay = await relayTo(database.env.DATABASE_URL);
+  const relay = await relayTo((await emptyDatabase()).DATABASE_URL);
   const server = await startTestServer({ pack, env: { DATABASE_URL: relay.url } });
   const body = { email: 'driver@example.com', password: 'a long password' };
   const { token } = (await server.call('POST', '/auth/register', { body })).body;

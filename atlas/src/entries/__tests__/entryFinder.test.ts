@@ -1,13 +1,13 @@
 import { headingAt } from '@bjnav/core/geo';
 import { expect, it } from 'vitest';
 import { asciiMap, beijingRulebook } from '../../testing';
-import { findEntries } from '..';
+import { entryFinder } from '..';
 
 const zoneNamed = (id) => beijingRulebook.zones.find((zone) => zone.id === id);
 const inside = ['ring5.inside'];
 
 function entriesOf(map, zoneId = 'inside-ring5') {
-  return findEntries(map.pack, zoneNamed(zoneId)).map(
+  return entryFinder(map.pack)(zoneNamed(zoneId)).map(
     ({ road, inward }) => `${road} ${map.lettersAlong(inward.vertices)} ${Math.round(headingAt(inward, 0))}`,
   );
 }
