@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, type Tone, useColors } from '@/theme';
+import { sizes, spacing, textIsLarge, type Tone, useColors } from '@/theme';
 import { Icon, type IconName, IconTile } from './Icon';
 import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
@@ -17,7 +17,7 @@ interface RowContent {
 function RowBody({ title, subtitle, icon, tone, value }: RowContent & { value?: string }): ReactElement {
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !textIsLarge() && <IconTile name={icon} tone={tone} />}
       <View style={styles.words}>
         <View style={styles.shrinks}>
           <Text>{title}</Text>

@@ -12,7 +12,7 @@ export const strings = defineStrings({
     undated: 'Date unknown',
     notLoaded: 'Not loaded',
     unpublished: 'Not published yet',
-    credit: 'Map data © OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright).',
+    credit: 'Map data © OpenStreetMap contributors, under the Open Database License (ODbL).',
   },
   zh: {
     title: '独立工具，仅供参考',
@@ -25,6 +25,6 @@ export const strings = defineStrings({
     undated: '日期不详',
     notLoaded: '尚未加载',
     unpublished: '尚未公布',
-    credit: '地图数据 © OpenStreetMap 贡献者，依开放数据库许可（ODbL）使用（openstreetmap.org/copyright）。',
+    credit: '地图数据 © OpenStreetMap 贡献者，依开放数据库许可（ODbL）使用。',
   },
 });

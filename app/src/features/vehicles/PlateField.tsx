@@ -7,7 +7,7 @@ import { corners, makeStyles, sizes, spacing, strokes } from '@/theme';
 import { strings } from './strings';
 import { joinPlate } from './vehicleForm';
 
-interface PlateFieldProps extends Pick<FieldProps, 'error' | 'hint' | 'ref' | 'onSubmitEditing'> {
+interface PlateFieldProps extends Pick<FieldProps, 'error' | 'hint' | 'ref'> {
   value: string;
   onChange: (plate: string) => void;
 }

@@ -28,10 +28,16 @@ function NoticeLine({
 }
 
 export function TodayNotices({ today: { headline, notices, tailDay } }: { today: Today }): ReactElement {
+  const lead = headline.tone === 'clear' ? undefined : notices.at(0);
   return (
     <>
-      <Note testID="today-headline" tone={headline.tone} title={headline.text} />
-      {notices.map(({ id, ...notice }) => (
+      <Note
+        testID="today-lead"
+        tone={lead?.tone ?? headline.tone}
+        title={lead?.title ?? headline.text}
+        text={lead?.text}
+      />
+      {notices.slice(lead ? 1 : 0).map(({ id, ...notice }) => (
         <NoticeLine key={id} {...notice} testID={`notice-${id}`} icon={TONE_ICONS[notice.tone]} />
       ))}
       <NoticeLine {...tailDay} testID="tail-day" tone="info" icon="calendar" />

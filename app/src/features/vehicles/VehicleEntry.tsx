@@ -10,7 +10,7 @@ import { PermitCard } from '@/features/permits/PermitCard';
 import { StatementLine } from '@/features/statement/StatementLine';
 import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, textIsLarge } from '@/theme';
 import { PlateBadge } from './PlateBadge';
 import { RecordedPermitRow } from './RecordedPermitRow';
 import { strings } from './strings';
@@ -44,7 +44,7 @@ export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps):
         <View style={styles.summary}>
           <View style={styles.header}>
             <View style={styles.identity}>
-              <PlateBadge vehicle={vehicle} />
+              <PlateBadge vehicle={vehicle} small={textIsLarge()} />
               {oneOfSeveral && inUse && <Pill tone="info" label={t.inUse} />}
               <Text variant="detail" color="soft" style={styles.kinds}>
                 {kinds.join(' · ')}
@@ -72,8 +72,8 @@ export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps):
           <Row
             testID="hold-permit"
             icon="add"
-            title={t.holdPermit}
-            subtitle={t.holdPermitHint}
+            title={recorded.length > 0 ? t.holdAnother : t.holdPermit}
+            subtitle={recorded.length > 0 ? undefined : t.holdPermitHint}
             onPress={() => navigation.navigate('RecordPermit', { vehicleId })}
           />
         )}

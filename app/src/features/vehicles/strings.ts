@@ -17,7 +17,7 @@ export const strings = defineStrings({
 
     plate: 'Plate number',
     plateExample: 'A12345',
-    plateHint: 'The plate fills in the rest. Check it below.',
+    plateHint: 'Choose the province, then type the number. The plate fills in the rest.',
     plateDropsPermits: 'Changing the plate removes the permits recorded for it.',
     province: 'Province',
     provinceIs: (province: string) => `Province: ${province}`,
@@ -51,6 +51,7 @@ export const strings = defineStrings({
     deleteText: 'The permits that you recorded for it are deleted too.',
 
     holdPermit: 'I hold a permit',
+    holdAnother: 'Record another permit',
     holdPermitHint: 'Record it, so that routes count it',
     selfReportedText: "What you record is shown as self-reported and isn't checked. Official values replace it.",
     permitType: 'Permit type',
@@ -87,7 +88,7 @@ export const strings = defineStrings({
 
     plate: '车牌号',
     plateExample: 'A12345',
-    plateHint: '其余各项会按车牌自动填写，请核对。',
+    plateHint: '先选省份简称，再输入号码，其余各项会自动填写。',
     plateDropsPermits: '更改车牌后，为它登记的进京证会被移除。',
     province: '省份简称',
     provinceIs: (province) => `省份简称：${province}`,
@@ -121,7 +122,8 @@ export const strings = defineStrings({
     deleteText: '为它登记的进京证也会一并删除。',
 
     holdPermit: '我已有进京证',
-    holdPermitHint: '登记后，规划路线时会计入',
+    holdAnother: '再登记一张进京证',
+    holdPermitHint: '登记后用于路线规划',
     selfReportedText: '登记的内容会标为“自行登记”，本应用不作核验；有官方记录时以官方记录为准。',
     permitType: '进京证类型',
     permitTypes: { withinSixRing: '进京证（六环内）', sixRing: '进京证（六环外）' },

@@ -26,6 +26,8 @@ export interface Today {
   tailDay: { title: string; text: string };
 }
 
+const GRAVEST_FIRST: Tone[] = ['restricted', 'caution', 'neutral'];
+
 const isAllDay = ([first]: Period[]): boolean => first.toMs - first.fromMs === DAY_MS;
 
 const endClock = ({ toMs }: Period): string => beijingClock(toMs).replace('00:00', '24:00');
@@ -103,7 +105,9 @@ export function todayFor(rulebook: Rulebook, vehicle: VehicleTraits, nowMs: numb
   const real = { ...vehicle, permits: vehicle.permits.filter((permit) => !permit.simulated) };
   const simulated = bansToday(rulebook, real, nowMs).forPermit.length > forPermit.length;
   const doubts = doubtsAbout(rulebook, vehicle, simulated, lang);
-  const notices = [...others.map((ban) => banNotice(ban, nowMs, lang)), ...doubts];
+  const notices = [...others.map((ban) => banNotice(ban, nowMs, lang)), ...doubts].sort(
+    (a, b) => GRAVEST_FIRST.indexOf(a.tone) - GRAVEST_FIRST.indexOf(b.tone),
+  );
 
   let headline = banHeadline(others, nowMs, lang);
   if (forPermit.length > 0) {

@@ -39,7 +39,7 @@ export const todayStrings = defineStrings({
     listSeparator: '、',
     restricted: (hours, where) => `今日 ${hours} ${where}限行`,
     restrictedAllDay: (where) => `${where}全天禁行`,
-    closed: (hours, where) => `${hours} ${where}不得行驶`,
+    closed: (hours, where) => `${where}不得行驶：${hours}`,
     maybeClosed: (hours, where) => `${hours} ${where}可能限行，今日安排尚未公布。`,
     ended: (clock) => `今日已于 ${clock} 结束`,
     unpublished: '今日限行安排尚未公布',

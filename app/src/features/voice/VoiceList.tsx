@@ -13,7 +13,7 @@ import { VoiceRow } from './VoiceRow';
 /** A longer list scrolls inside its card, so that the rest of the page stays in reach. */
 const SHORT_LIST = 6;
 
-export function VoiceList({ voices, inUseId }: { voices: ChineseVoice[]; inUseId: string | undefined }): ReactElement {
+export function VoiceList({ voices, inUse }: { voices: ChineseVoice[]; inUse: ChineseVoice | null }): ReactElement {
   const styles = useStyles();
   const t = useStrings(strings);
   const dispatch = useAppDispatch();
@@ -30,7 +30,7 @@ export function VoiceList({ voices, inUseId }: { voices: ChineseVoice[]; inUseId
           key={voice.id}
           voice={voice}
           isDefault={voice.id === defaultId}
-          selected={voice.id === inUseId}
+          selected={voice === inUse}
           playing={voice.id === previewing}
           failed={voice.id === failed}
           onSelect={select}
@@ -49,6 +49,7 @@ export function VoiceList({ voices, inUseId }: { voices: ChineseVoice[]; inUseId
       <View style={styles.count}>
         <Text variant="fine" color="soft">
           {t.count(voices.length)}
+          {inUse && ` · ${t.chosen(inUse.name)}`}
         </Text>
       </View>
     </Surface>

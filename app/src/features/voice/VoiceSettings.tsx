@@ -13,7 +13,6 @@ export function VoiceSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const { voiceOff } = useAppSelector(selectSettings);
   const { voices, inUse, note, recheck } = useVoiceStatus();
-  const speaking = inUse ? t.speaksWith(inUse.name) : undefined;
 
   return (
     <>
@@ -22,7 +21,7 @@ export function VoiceSettings(): ReactElement {
           testID="voice-off"
           icon="volume-mute"
           title={t.off}
-          subtitle={voiceOff ? t.offNow : speaking}
+          subtitle={t.offHint}
           value={voiceOff}
           onChange={(off) => dispatch(settingsChanged({ voiceOff: off }))}
         />
@@ -40,7 +39,7 @@ export function VoiceSettings(): ReactElement {
           />
         ))}
       {!voices && <Placeholder count={2} />}
-      {!!voices?.length && <VoiceList voices={voices} inUseId={inUse?.id} />}
+      {!!voices?.length && <VoiceList voices={voices} inUse={inUse} />}
       <Text variant="fine" color="soft">
         {t.dependsOnDevice}
       </Text>

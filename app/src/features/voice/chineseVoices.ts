@@ -18,10 +18,11 @@ export interface ChineseVoice {
   needsNetwork: boolean;
 }
 
-function varietyOf(language: string): ChineseVoice['variety'] | null {
+export const isChinese = (language: string): boolean => /^(zho?|cmn|yue)([-_]|$)/i.test(language);
+
+function varietyOf(language: string): ChineseVoice['variety'] {
   const tags = language.toLowerCase().split(/[-_#]+/);
   const has = (...wanted: string[]): boolean => wanted.some((tag) => tags.includes(tag));
-  if (!['zh', 'zho', 'cmn', 'yue'].includes(tags[0])) return null;
   if (has('yue') || (!has('cmn') && has('hk', 'hkg', 'mo', 'mac'))) return 'cantonese';
   return has('tw', 'twn') ? 'taiwan' : 'mandarin';
 }
@@ -67,16 +68,16 @@ function rankOf({ id, variety, quality, needsNetwork }: ChineseVoice): string {
 
 /** The Chinese voices among all that are installed: Mandarin first, and within a variety the best to drive by. */
 export function chineseVoices(installed: readonly SystemVoice[]): ChineseVoice[] {
-  const byId = new Map<string, ChineseVoice>();
+  const byOrder = new Map<string, ChineseVoice>();
   for (const voice of installed) {
+    if (!isChinese(voice.language)) continue;
     const variety = varietyOf(voice.language);
-    if (!variety) continue;
     const id = voice.identifier;
     const needsNetwork = voice.localService === false || id.endsWith('-network');
-    byId.set(id, { id, name: readableName(voice), variety, quality: qualityOf(voice), needsNetwork });
+    const listed = { id, name: readableName(voice), variety, quality: qualityOf(voice), needsNetwork };
+    byOrder.set(`${rankOf(listed)} ${listed.name.toLowerCase()}\n${id}`, listed);
   }
-  const order = (voice: ChineseVoice): string => `${rankOf(voice)} ${voice.name.toLowerCase()}\n${voice.id}`;
-  return [...byId.values()].sort((a, b) => (order(a) < order(b) ? -1 : 1));
+  return [...byOrder].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, voice]) => voice);
 }
 
 /** The chosen voice, or else the default. Cantonese speaks only when chosen: most drivers here would not follow it. */

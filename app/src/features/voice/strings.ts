@@ -7,11 +7,11 @@ export const strings = defineStrings({
   en: {
     title: 'Navigation voice',
     off: 'Voice off',
-    offNow: 'Directions appear as text only',
-    speaksWith: (name: string) => `Now speaking with ${name}`,
+    offHint: 'Show directions as text only',
     dependsOnDevice:
       'The available voices and their quality depend on the voices installed on this device. Prompts are spoken in Chinese.',
-    count: (count: number) => `${count} voices. Scroll the list for more.`,
+    count: (count: number) => `${count} voices`,
+    chosen: (name: string) => `Chosen: ${name}`,
     preview: (name: string) => `Preview ${name}`,
     stopPreview: (name: string) => `Stop the preview of ${name}`,
     didNotPlay: "Couldn't play. Try again or choose another.",
@@ -35,10 +35,10 @@ export const strings = defineStrings({
   zh: {
     title: '导航语音',
     off: '关闭语音',
-    offNow: '只显示文字指引',
-    speaksWith: (name) => `当前使用 ${name} 播报`,
+    offHint: '只显示文字指引',
     dependsOnDevice: '可用的语音及其音质取决于本机已安装的系统语音。',
-    count: (count) => `共 ${count} 种语音，可滑动列表查看。`,
+    count: (count) => `共 ${count} 种语音`,
+    chosen: (name) => `已选：${name}`,
     preview: (name) => `试听 ${name}`,
     stopPreview: (name) => `停止试听 ${name}`,
     didNotPlay: '播放失败，请重试或换一种语音。',
