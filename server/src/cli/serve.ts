@@ -45,8 +45,8 @@ export async function serve(options: ServeOptions): Promise<void> {
   const stopJobs = startJobs(jobs, app.log);
 
   await stopAsked;
-  setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
   await stopJobs();
+  setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
   await app.close();
   app.log.info('Stopped');
 }

@@ -19,7 +19,8 @@ export function postgresDialect(url: string, demo: boolean): Dialect {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    keepAlive: true,
+    // A connection whose query timed out goes back to the pool, so one to a vanished host must be retired by age.
+    maxLifetimeSeconds: 60,
     // Both are short of the 10 s that the app waits, so it hears why a call failed.
     connectionTimeoutMillis: 5000,
     query_timeout: 9000,

@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
-import { extractId } from '@bjnav/atlas/import';
+import { extractId, ImportError } from '@bjnav/atlas/import';
 import { SAMPLE_MAP_ID } from '@bjnav/atlas/pack';
 import type { ServerConfig } from '../config';
 import { InputError } from '../inputError';
-import { checkInputFile } from '../tables/checkInputFile';
 import { downloadExtract } from './download';
 import type { Report } from './runImport';
 import { type BuiltMap, MapStore } from './store';
@@ -26,8 +25,10 @@ export async function chooseMap(
   const previous = built?.info.sample ? null : built;
 
   async function from(extract: string): Promise<BuiltMap> {
-    checkInputFile(extract);
-    return built?.info.id === (await extractId(extract)) ? built : store.build(extract);
+    const id = await extractId(extract).catch((error: unknown) => {
+      throw error instanceof ImportError ? new InputError(error.message) : error;
+    });
+    return built?.info.id === id ? built : store.build(extract);
   }
 
   // A server that restarts unattended should serve yesterday's map sooner than none.

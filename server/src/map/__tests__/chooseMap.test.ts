@@ -65,7 +65,7 @@ it('never falls from a real map to the sample', async () => {
 });
 
 it('keeps the previous map when an import fails', async () => {
-  await expect(choose({ osm: join(dataDir, 'absent.osm.pbf') })).rejects.toThrow('There is no file at');
+  await expect(choose({ osm: join(dataDir, 'absent.osm.pbf') })).rejects.toThrow(/There is no file at .* is unchanged/);
   const truncated = scratchFile('cut.osm.pbf', NEW.subarray(0, -20));
   await expect(choose({ osm: truncated })).rejects.toThrow('The previous map is unchanged');
   expect((await choose()).id).toBe(oldId);
