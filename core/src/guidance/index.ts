@@ -8,5 +8,5 @@ export * from './replay';
 export * from './rerouteOrigin';
 export * from './simulatedCar';
 export * from './start';
-export type { Guidance, GuidanceEvent, GuidancePhase, Prompt } from './state';
+export type { Guidance, GuidanceEvent, GuidanceStep } from './state';
 export * from './view';

@@ -51,7 +51,7 @@ export const MANDARIN = {
     `注意，前方${zoneName.zh}${spokenClock(opensMs)}才解除限行，请勿提前驶入`,
   zoneCloses: ({ zoneName }: Closure, closesMs: number) => `注意，${zoneName.zh}${spokenClock(closesMs)}起对本车限行`,
   insideZone: ({ zoneName }: Closure, exitInM: number | null) =>
-    `本车正在限行区域内，${zoneName.zh}${exitInM === null ? '' : `，沿路线行驶${spokenDistance(exitInM)}可驶出`}`,
+    `本车正在${zoneName.zh}的限行区域${exitInM === null ? '' : `，沿路线行驶${spokenDistance(exitInM)}可驶出`}`,
   point: ({ kind, title }: RestrictionPoint, metres: number) =>
     `前方${spokenDistance(metres)}${{ camera: '有摄像头', restriction: '有限行点', notice: '有交通提示' }[kind]}，${title}`,
 };

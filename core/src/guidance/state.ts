@@ -66,6 +66,14 @@ export interface Guidance {
   voice: Voice;
 }
 
+export interface Warning {
+  id: string;
+  /** `vital` goes before a maneuver's early prompts, and `pressing` does not even wait for room to finish. */
+  weight: 'pressing' | 'vital' | 'minor';
+  maneuver?: number;
+  words(): string;
+}
+
 export interface Prompt {
   type: 'prompt';
   id: string;

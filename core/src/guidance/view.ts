@@ -10,6 +10,7 @@ import type { Motion } from './track';
 import { chainedAfter } from './turnPrompts';
 import { pointsAhead } from './warnings';
 
+const PREVIEW_M = 1000;
 const SNAP_M = 20;
 const SNAP_SKEW = 100;
 /** The marker points along a chord, so that it swings through a bend and does not twitch at each vertex. */
@@ -30,7 +31,7 @@ export interface GuidanceView extends Pick<Guidance, 'phase' | 'signal' | 'atMs'
   progress: number;
   next: Maneuver;
   toNextM: number;
-  /** The maneuver after the next, when it follows closely. */
+  /** The maneuver after the next, when it follows closely and both are coming up. */
   afterNext: Maneuver | null;
   /** How far the route's start is, while the car is on its way there. */
   toStartM: number | null;
@@ -60,6 +61,7 @@ export function viewGuidance(course: Course, state: Guidance): GuidanceView {
   } = state;
   const traveledM = phase === 'arrived' ? distanceM : state.traveledM;
   const index = nextManeuverIndex(course, traveledM);
+  const toNextM = Math.max(0, maneuvers[index].distanceFromStartM - traveledM);
   const remainingS = plannedS(course, distanceM) - plannedS(course, traveledM);
   const parallel = phase === 'following' ? spanAt(parallels, traveledM) : null;
   return {
@@ -73,8 +75,8 @@ export function viewGuidance(course: Course, state: Guidance): GuidanceView {
     arrivalMs: atMs + 1000 * remainingS,
     progress: clamp(traveledM / (distanceM || 1), 0, 1),
     next: maneuvers[index],
-    toNextM: Math.max(0, maneuvers[index].distanceFromStartM - traveledM),
-    afterNext: chainedAfter(maneuvers, index).at(0) ?? null,
+    toNextM,
+    afterNext: toNextM <= PREVIEW_M ? (chainedAfter(maneuvers, index).at(0) ?? null) : null,
     toStartM: phase === 'approaching' && motion ? distanceToStart(course, motion) : null,
     roadBeside: parallel && otherRoad(parallel),
     point: phase === 'following' ? (pointsAhead(course, state).at(0) ?? null) : null,

@@ -2,9 +2,12 @@
 import type { Course } from './course';
 import { distanceToStart } from './joining';
 import { MANDARIN, speakingMs } from './mandarin';
-import type { Guidance, GuidanceStep, Prompt, Voice } from './state';
+import type { Guidance, GuidanceStep, Prompt, Voice, Warning } from './state';
 import { turnCue } from './turnPrompts';
-import { dueWarnings, type Warning } from './warnings';
+import { dueWarnings } from './warnings';
+
+/** A warning's first words, which carry its point, take about this long. */
+const GIST_MS = 3000;
 
 export const openingVoice = (opening: string, said: Voice['said'] = new Set()): Voice => ({
   opening,
@@ -15,7 +18,13 @@ export const openingVoice = (opening: string, said: Voice['said'] = new Set()): 
   said,
 });
 
-const remark = (id: string, text: string): Prompt => ({ type: 'prompt', id, text, maneuvers: [], urgent: false });
+const remark = (id: string, text: string, maneuver?: number): Prompt => ({
+  type: 'prompt',
+  id,
+  text,
+  maneuvers: maneuver === undefined ? [] : [maneuver],
+  urgent: false,
+});
 
 function say(state: Guidance, prompt: Prompt, changes: Partial<Voice> = {}): GuidanceStep {
   const { opening } = state.voice;
@@ -33,15 +42,16 @@ function speakOnRoute(course: Course, state: Guidance): GuidanceStep {
   if (prompt?.urgent) return sayTurn(prompt);
   if (atMs < voice.quietAtMs) return { state, events: [] };
 
-  // A pressing warning is tried once even though a turn may cut it short, and is said again when there is room.
-  const fits = ({ text }: Warning): boolean => speakingMs(text) <= roomMs;
-  const triedId = ({ id }: Warning): string => `${id}:tried`;
+  // A pressing warning is tried even though a turn may cut it short, and is said again when there is room.
+  const fits = ({ words }: Warning): boolean => speakingMs(words()) <= roomMs;
+  const triedId = ({ id }: Warning): string => `${id}:${cutInMs >= GIST_MS ? 'gist' : 'begun'}`;
   const warning = dueWarnings(course, state).find(
     (due) => fits(due) || (due.weight === 'pressing' && !voice.said.has(triedId(due))),
   );
   if (warning && !(prompt && warning.weight === 'minor')) {
-    const said = new Set(voice.said).add(speakingMs(warning.text) <= cutInMs ? warning.id : triedId(warning));
-    return say(state, remark(warning.id, warning.text), { said });
+    const text = warning.words();
+    const said = new Set(voice.said).add(speakingMs(text) <= cutInMs ? warning.id : triedId(warning));
+    return say(state, remark(warning.id, text, warning.maneuver), { said });
   }
   return prompt ? sayTurn(prompt) : { state, events: [] };
 }
@@ -55,8 +65,7 @@ export function speak(course: Course, state: Guidance): GuidanceStep {
   } = state;
   if (phase === 'following') return speakOnRoute(course, state);
   if (phase === 'arrived') {
-    const maneuvers = [course.route.maneuvers.length - 1];
-    return say(state, { ...remark('arrived', MANDARIN.arrived), maneuvers, urgent: true });
+    return say(state, { ...remark('arrived', MANDARIN.arrived, course.route.maneuvers.length - 1), urgent: true });
   }
   if (phase === 'approaching' && voice.opening && motion?.intervalMs && since.rejoining === undefined) {
     return say(state, remark('approach', MANDARIN.goToStart(distanceToStart(course, motion))));

@@ -57,7 +57,7 @@ const DRAWINGS: Record<ManeuverType, Drawing> = {
   'exit-left': mirror(exit),
   'exit-right': exit,
   roundabout: { way: 'M21 44 V34.5 A10.5 10.5 0 0 0 28.4 16.6 L34 11', head: [35.5, 9.5, 45], others: ring },
-  'roundabout-exit': { way: 'M31.5 24 A10.5 10.5 0 0 0 28.4 16.6 L34 11', head: [35.5, 9.5, 45], others: ring },
+  'roundabout-exit': { way: 'M21 34.5 A10.5 10.5 0 0 0 28.4 16.6 L34 11', head: [35.5, 9.5, 45], others: ring },
   arrive: { solid: `M24 44 C24 44 10 29 10 19 A14 14 0 0 1 38 19 C38 29 24 44 24 44 Z ${circle(24, 19, 6.5)}` },
 };
 

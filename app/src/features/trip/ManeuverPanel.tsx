@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '@/components/ui';
 import { useStrings } from '@/i18n';
-import { corners, makeStyles, sizes, spacing, useColors } from '@/theme';
+import { corners, makeStyles, sizes, spacing, typography, useColors } from '@/theme';
 import type { Headline } from './headline';
 import { ManeuverArrow } from './ManeuverArrow';
 import { strings } from './strings';
@@ -17,18 +17,19 @@ function Emblem({ headline }: { headline: Headline }): ReactElement {
 
 /** The road's name stands out of the sentence, since it is what the driver looks for on the signs. */
 function Instruction({ text, road }: { text: string; road: string | null }): ReactElement {
+  const styles = useStyles();
   const at = road ? text.indexOf(road) : -1;
   const [before, name, after] =
     road && at >= 0 ? [text.slice(0, at), road, text.slice(at + road.length)] : ['', text, ''];
   return (
     <Text testID="trip-instruction" aria-live="polite" variant="title" numberOfLines={3}>
-      <Text variant="heading" color="softOnNavy">
+      <Text medium color="softOnNavy" style={styles.inline}>
         {before}
       </Text>
       <Text variant="title" color="onNavy">
         {name}
       </Text>
-      <Text variant="heading" color="softOnNavy">
+      <Text medium color="softOnNavy" style={styles.inline}>
         {after}
       </Text>
     </Text>
@@ -99,6 +100,7 @@ const useStyles = makeStyles((colors) => ({
   },
   emblem: { width: sizes.arrow, height: sizes.mainAction, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
+  inline: { lineHeight: typography.title.lineHeight },
   figure: { fontVariant: ['tabular-nums'] },
   strip: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton, Text } from '@/components/ui';
 import { useLanguage, useStrings } from '@/i18n';
-import { corners, makeStyles, spacing } from '@/theme';
+import { corners, makeStyles, spacing, typography } from '@/theme';
 import { PaceControl } from './PaceControl';
 import { ProgressBar } from './ProgressBar';
 import { strings } from './strings';
@@ -76,5 +76,5 @@ const useStyles = makeStyles((colors) => ({
   figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   digits: { fontVariant: ['tabular-nums'] },
   // On a phone the line height of a nested text applies to the whole line.
-  unit: { lineHeight: undefined },
+  unit: { lineHeight: typography.title.lineHeight },
 }));

@@ -1,14 +1,14 @@
 import type { Carriageway } from '@bjnav/core/guidance';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Chip, RoundButton, Text } from '@/components/ui';
+import { Icon, RoundButton, Tappable, Text } from '@/components/ui';
 import { VoiceSheet } from '@/features/voice/VoiceSheet';
 import { useVoiceStatus } from '@/hooks/useVoiceStatus';
 import { useStrings } from '@/i18n';
 import { corners, floating, makeStyles, sizes, spacing, strokes } from '@/theme';
 import { strings } from './strings';
 import type { Framing } from './tripScene';
-import { type ActiveTrip, isRerouting } from './tripSlice';
+import { type ActiveTrip, canReplan } from './tripSlice';
 
 const KMH_PER_MS = 3.6;
 
@@ -16,12 +16,25 @@ function Speedometer({ speed }: { speed: number }): ReactElement {
   const t = useStrings(strings);
   const styles = useStyles();
   return (
-    <View accessible style={styles.speedometer}>
+    <View accessible style={styles.badge}>
       <Text variant="heading">{Math.round(speed * KMH_PER_MS)}</Text>
       <Text variant="fine" color="soft" style={styles.unit}>
         {t.speedUnit}
       </Text>
     </View>
+  );
+}
+
+function RoadSwitch({ to, onPress }: { to: Carriageway; onPress: () => void }): ReactElement {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  return (
+    <Tappable testID="trip-switch-road" onPress={onPress} style={[styles.badge, styles.roadSwitch]}>
+      <Icon name="swap-horizontal" />
+      <Text variant="fine" medium center>
+        {t.onRoad[to]}
+      </Text>
+    </Tappable>
   );
 }
 
@@ -47,32 +60,22 @@ interface TripControlsProps {
   trip: ActiveTrip;
   framing: Framing;
   onFraming: (framing: Framing) => void;
-  onReplan: (startOn?: Carriageway) => void;
+  onReplan: (startOn: Carriageway) => void;
 }
 
 export function TripControls({ trip, framing, onFraming, onReplan }: TripControlsProps): ReactElement {
   const t = useStrings(strings);
   const styles = useStyles();
-  const { car, signal, roadBeside, toStartM, atMs } = trip.view;
-  const canReplan = trip.pace === null && signal === 'good' && !isRerouting(trip.replanning);
+  const { car, signal, roadBeside, atMs } = trip.view;
   const overview = framing.mode === 'overview';
   const recenter = (): void => onFraming({ mode: 'follow' });
   return (
     <View style={styles.row}>
       <View style={[styles.column, styles.left]}>
-        {canReplan && toStartM !== null && (
-          <Chip floats testID="trip-plan-from-here" icon="navigate" label={t.planFromHere} onPress={() => onReplan()} />
+        {!overview && roadBeside && canReplan(trip) && (
+          <RoadSwitch to={roadBeside} onPress={() => onReplan(roadBeside)} />
         )}
-        {canReplan && roadBeside && (
-          <Chip
-            floats
-            testID="trip-switch-road"
-            icon="swap-horizontal"
-            label={t.onRoad[roadBeside]}
-            onPress={() => onReplan(roadBeside)}
-          />
-        )}
-        {car && signal === 'good' && <Speedometer speed={car.speed} />}
+        {!overview && car && signal === 'good' && <Speedometer speed={car.speed} />}
       </View>
       <View style={styles.column}>
         <VoiceButtons />
@@ -97,8 +100,9 @@ export function TripControls({ trip, framing, onFraming, onReplan }: TripControl
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
   column: { gap: spacing.sm, pointerEvents: 'box-none' },
-  left: { flex: 1, alignItems: 'flex-start' },
-  speedometer: {
+  // The margin clears the map's credit.
+  left: { flex: 1, alignItems: 'flex-start', marginBottom: sizes.target - spacing.sm },
+  badge: {
     ...floating,
     minWidth: sizes.row,
     minHeight: sizes.row,
@@ -110,5 +114,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  roadSwitch: { maxWidth: 2 * sizes.target, paddingVertical: spacing.sm, borderRadius: corners.sheet },
   unit: { marginTop: -spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui';
 import { SceneView } from '@/features/mapView/SceneView';
 import { useHeight } from '@/hooks/useHeight';
 import type { TripActions } from '@/hooks/useTrip';
@@ -7,11 +8,12 @@ import { useLanguage } from '@/i18n';
 import { sizes, spacing } from '@/theme';
 import { headlineOf } from './headline';
 import { ManeuverPanel } from './ManeuverPanel';
+import { strings } from './strings';
 import { TripBar } from './TripBar';
 import { TripControls } from './TripControls';
 import { TripNotices } from './TripNotices';
 import type { Framing } from './tripScene';
-import type { ActiveTrip } from './tripSlice';
+import { type ActiveTrip, canReplan } from './tripSlice';
 import { useTripScene } from './useTripScene';
 
 export function TripView({ trip, actions }: { trip: ActiveTrip; actions: TripActions }): ReactElement {
@@ -32,6 +34,15 @@ export function TripView({ trip, actions }: { trip: ActiveTrip; actions: TripAct
       <View style={styles.column}>
         <View onLayout={measureTop} style={styles.top}>
           <ManeuverPanel headline={headlineOf(trip, lang)} />
+          {trip.view.toStartM !== null && canReplan(trip) && (
+            <Button
+              testID="trip-plan-from-here"
+              icon="navigate"
+              label={strings[lang].planFromHere}
+              onPress={() => actions.replan()}
+              style={styles.offer}
+            />
+          )}
           <TripNotices trip={trip} />
         </View>
         <View style={[styles.controls, { bottom }]}>
@@ -49,12 +60,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', overflow: 'hidden' },
   column: { flex: 1, width: '100%', maxWidth: sizes.column, pointerEvents: 'box-none' },
   top: { gap: spacing.sm, pointerEvents: 'box-none' },
-  // Pinned to the bottom, so that large text above can never push End off the screen. The margin clears the map credit.
+  offer: { marginHorizontal: spacing.md },
+  // Pinned to the bottom, so that large text above can never push End off the screen.
   controls: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    marginBottom: spacing.xxl,
+    marginBottom: spacing.md,
     pointerEvents: 'box-none',
   },
   bottom: { position: 'absolute', left: 0, right: 0, bottom: 0 },

@@ -52,6 +52,9 @@ const initialState: TripState = {
 export const isRerouting = (replanning: Replanning | null): boolean =>
   replanning?.reason === 'offRoute' || (replanning?.reason === 'driver' && !replanning.failed);
 
+export const canReplan = ({ pace, view, replanning }: ActiveTrip): boolean =>
+  pace === null && view.signal === 'good' && !isRerouting(replanning);
+
 const sessionOf = ({ route, view, startedAtMs, replanning }: ActiveTrip): NavSession => ({
   routeId: route.id,
   state: isRerouting(replanning) ? 'rerouting' : 'active',

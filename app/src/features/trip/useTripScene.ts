@@ -34,9 +34,11 @@ export function useTripScene({ route, view }: ActiveTrip, framing: Framing): Omi
     car && toStartM !== null
       ? [{ id: 'to-start', role: 'other', vertices: [[car.lat, car.lng], route.polyline[0]] }]
       : [];
+  // They are drawn as a restricted stretch is, and would pass for the route.
+  const closedAvenues = restricted.length > 0 ? [] : closed.lines;
 
   return {
-    lines: [...closed.lines, ...toStart, ...halves, ...restricted, justDriven],
+    lines: [...closedAvenues, ...toStart, ...halves, ...restricted, justDriven],
     zones: closed.zones,
     markers,
     car: car && { lat: car.lat, lng: car.lng, heading: car.heading, estimated: signal !== 'good' },

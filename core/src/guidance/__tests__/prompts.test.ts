@@ -69,6 +69,14 @@ describe('prompts', () => {
     expect((2000 - last.atM) / speed).toSatisfy((seconds) => seconds > 1.7 && seconds < 4);
   });
 
+  it('start 2 km ahead for an exit that ends a long run', () => {
+    const route = drawnRoute('0,0 0,5000 100,5400');
+    Object.assign(route.maneuvers[1], { type: 'exit-right', spoken: '靠右驶出' });
+    expect(run(route, drive('0,0 0,4000', { speed: 22 })).said('驶出')).toMatchObject([
+      { text: '两公里后靠右驶出', maneuvers: [1] },
+    ]);
+  });
+
   it('are dropped when a gap in the fixes has made them late', () => {
     const line = '0,0 0,1500 800,1500';
     const trip = run(
