@@ -1,5 +1,5 @@
 import { configureStore, type Middleware, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
+import { persistStore, REHYDRATE } from 'redux-persist';
 import { storageReported } from '@/features/storage/storageSlice';
 import { api } from '@/services/api/base';
 import { reportCrash } from '@/services/crashReports';
@@ -17,7 +17,7 @@ interface OpenedStore {
   flushStore: () => Promise<void>;
 }
 
-const erasing =
+const storageMiddleware =
   (storage: DeviceStorage): Middleware =>
   ({ dispatch }) =>
   (next) =>
@@ -26,6 +26,12 @@ const erasing =
     if (localDataCleared.match(action)) {
       dispatch(api.util.resetApiState());
       storage.erase().catch(reportCrash);
+    }
+    // Without this, a tab left open would write its old list over a vehicle added in another.
+    if (api.internalActions.onFocus.match(action)) {
+      storage
+        .changedElsewhere()
+        .then((slices) => slices.forEach((slice) => dispatch({ type: REHYDRATE, ...slice })), reportCrash);
     }
     return result;
   };
@@ -36,7 +42,7 @@ export function createStore(): OpenedStore {
     reducer: createRootReducer(storage),
     // These two checks would walk every vertex of a route on each position fix.
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware, erasing(storage)),
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware, storageMiddleware(storage)),
   });
   const persistor = persistStore(store);
   const storeReady = new Promise<void>((resolve) => {

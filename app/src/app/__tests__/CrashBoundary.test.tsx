@@ -1,11 +1,13 @@
 import * as Sentry from '@sentry/react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { Text } from '@/components/ui';
 import { renderInApp } from '@/testing/render';
 import { CrashBoundary } from '../CrashBoundary';
 
 it('reports a crash, and lets the driver start again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  Constants.expoConfig!.extra!.sentryDsn = 'https://key@sentry.invalid/1';
   const crash = new Error('A view broke');
   let broken = true;
   function Fragile() {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { rulesReceived } from '@/features/reference/referenceSlice';
 import { settingsChanged } from '@/features/settings/settingsSlice';
 import { vehicleSaved } from '@/features/vehicles/vehiclesSlice';
+import { api } from '@/services/api/base';
 import { CHUNK_LENGTH } from '@/services/storage/chunkedStorage';
 import { readStored } from '@/services/storage/storedSlice';
 import { HEBEI_CAR as car } from '@/testing/vehicles';
@@ -89,6 +90,18 @@ it('writes nothing over data that it failed to read', async () => {
   expect((await run()).storage['user.vehicles']).toBe('unreadable');
   jest.mocked(AsyncStorage.getItem).mockImplementation(read);
   expect((await run()).vehicles.items).toEqual([car]);
+});
+
+it("takes in another tab's vehicle before it adds its own", async () => {
+  const { store, storeReady, flushStore } = createStore();
+  await storeReady.then(flushStore);
+  await run(vehicleSaved(car));
+  store.dispatch(api.internalActions.onFocus());
+  await new Promise(setImmediate);
+  const second = { ...car, id: car.id.replace('5', '6'), plate: '津A12346' };
+  store.dispatch(vehicleSaved(second));
+  await flushStore();
+  expect((await run()).vehicles.items).toEqual([car, second]);
 });
 
 it('gives up the cache to save a vehicle when storage is full', async () => {

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@bjnav/core/api';
 import type { Rulebook } from '@bjnav/core/rules';
-import { beijingDate } from '@bjnav/core/time';
+import { addDays, beijingDate } from '@bjnav/core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,8 @@ import { TodayNotices } from './TodayNotices';
 import { selectStandingPermits, selectTraits } from './traits';
 import { selectChosenVehicle, selectVehicles, vehicleChosen } from './vehiclesSlice';
 
+const DAYS_SHOWN_EXPIRED = 3;
+
 interface VehicleEntryProps {
   vehicle: Vehicle;
   rulebook: Rulebook | null;
@@ -33,7 +35,10 @@ export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps):
   const nowMs = useNow();
   const { id: vehicleId, nonlocal } = vehicle;
   const traits = useAppSelector((state) => selectTraits(state, vehicleId));
-  const recorded = useAppSelector((state) => selectStandingPermits(state, vehicleId));
+  const today = beijingDate(nowMs);
+  const recorded = useAppSelector((state) => selectStandingPermits(state, vehicleId)).filter(
+    ({ to }) => addDays(to, DAYS_SHOWN_EXPIRED) >= today,
+  );
   const inUse = useAppSelector((state) => selectChosenVehicle(state)?.id === vehicleId);
   const oneOfSeveral = useAppSelector((state) => selectVehicles(state).length > 1);
   const kinds = [nonlocal ? t.visitor : t.local, t.energies[vehicle.energy], ...(vehicle.truck ? [t.truck] : [])];
@@ -66,7 +71,7 @@ export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps):
           <Button testID="use-vehicle" kind="link" label={t.use} onPress={() => dispatch(vehicleChosen(vehicleId))} />
         )}
         {recorded.map((permit) => (
-          <RecordedPermitRow key={permit.id} permit={permit} today={beijingDate(nowMs)} />
+          <RecordedPermitRow key={permit.id} permit={permit} today={today} />
         ))}
         {nonlocal && (
           <Row

@@ -11,6 +11,8 @@ export interface DeviceStorage {
   userData: <State extends object>(slice: StoredSlice<State>) => Reducer<State>;
   /** Keeps what can be fetched again. */
   cache: <State extends object>(slice: StoredSlice<State>) => Reducer<State>;
+  /** User data that another tab of the browser has changed since this one last read or wrote it. */
+  changedElsewhere: () => Promise<{ key: string; payload: object | undefined }[]>;
   erase: () => Promise<void>;
 }
 
@@ -18,6 +20,8 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
   const untouchable = new Set<string>();
   const unsaved = new Set<string>();
   const cacheKeys: string[] = [];
+  const loaders = new Map<string, () => Promise<object | undefined>>();
+  const lastSeen = new Map<string, string | null>();
 
   function leaveAlone(key: string, trouble: StorageTrouble): undefined {
     untouchable.add(key);
@@ -27,6 +31,7 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
   async function loadUserData<State extends object>(slice: StoredSlice<State>): Promise<State | undefined> {
     try {
       const text = await AsyncStorage.getItem(slice.key);
+      lastSeen.set(slice.key, text);
       if (text === null) return undefined;
       const state = await readStored(text, slice);
       if (state === 'newer') return leaveAlone(slice.key, 'newer');
@@ -46,6 +51,7 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
         await Promise.all(cacheKeys.map(chunkedStorage.removeItem));
         await AsyncStorage.setItem(key, text);
       });
+      lastSeen.set(key, text);
       if (unsaved.delete(key)) report(key, null);
     } catch {
       unsaved.add(key);
@@ -58,6 +64,7 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
       // In order, so that a write that is tried again never lands on top of a later one.
       let saving = Promise.resolve();
       const save = (text: string): Promise<void> => (saving = saving.then(() => saveUserData(slice.key, text)));
+      loaders.set(slice.key, () => loadUserData(slice));
       return persistOn({ load: () => loadUserData(slice), save }, slice);
     },
     cache(slice) {
@@ -66,6 +73,14 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
         { load: () => loadCache(slice), save: (text) => chunkedStorage.setItem(slice.key, text) },
         slice,
       );
+    },
+    async changedElsewhere() {
+      const changed = [];
+      for (const [key, load] of loaders) {
+        const same = untouchable.has(key) || (await AsyncStorage.getItem(key)) === lastSeen.get(key);
+        if (!same) changed.push({ key, payload: await load() });
+      }
+      return changed;
     },
     erase() {
       untouchable.clear();
