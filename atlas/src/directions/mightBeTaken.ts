@@ -37,7 +37,10 @@ function leeway(roads: RoadGraph, from: number, taken: WayOut, other: WayOut): n
 export function mightBeTaken(roads: RoadGraph, from: number, taken: WayOut, other: WayOut): boolean {
   const rejoinsAtOnce =
     endNode(roads, other.edge) === endNode(roads, taken.edge) && roads.lengthM[segmentOf(other.edge)] < ISLAND_M;
-  const isMappedTwice = Math.abs(other.angle - taken.angle) < 0.1 && isSameRoad(roads, taken.edge, other.edge);
+  const isMappedTwice =
+    Math.abs(other.angle - taken.angle) < (isOneWay(roads, taken.edge) ? 0.1 : 1) &&
+    roads.name[segmentOf(other.edge)] === roads.name[segmentOf(taken.edge)] &&
+    !isLink(roads, taken.edge);
   if (rejoinsAtOnce || isMappedTwice) return false;
 
   const straighterBy = Math.abs(other.angle) - Math.abs(taken.angle);

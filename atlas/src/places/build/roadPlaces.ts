@@ -37,7 +37,7 @@ export function spotsAlong(roads: RoadGraph, nameOf = roadName): RoadSpot[] {
 
 function separateRoads(namesakes: RoadSpot[]): RoadSpot[][] {
   // No two rings or expressways share a name, though long pieces of one may lack it.
-  if (/^.?[二三四五六]环$|高速(公路)?$/.test(namesakes[0].name.zh)) return [namesakes];
+  if (/^.?[二三四五六]环$|高速$/.test(namesakes[0].name.zh)) return [namesakes];
   const cells = groupBy(
     namesakes,
     ({ lat, lng }) => Math.floor(lat * CELLS_PER_DEGREE) * CELLS_PER_ROW + Math.floor(lng * CELLS_PER_DEGREE),
