@@ -43,6 +43,9 @@ export function findNearLandmark(index: PlaceIndex, words: readonly string[], fo
   const reachM = index.spanM[best.place] + NEIGHBOURHOOD_M;
   const nearby = new Shortlist(index, { at: positionOf(index, best.place), points: 24, halfM: reachM / 3, reachM });
   if (best.rest.length > 1) scanKeys(index.keys, best.rest, inOnePiece, nearby, NEARBY_COST);
-  const isSure = best.landmark.length > 2 || nearby.candidates.length > 0;
+  // Almost any text holds some place's initials or two-character name by chance.
+  const leadsQuery =
+    words.join('').startsWith(best.landmark) && best.landmark.length >= (hasHan(best.landmark) ? 3 : 6);
+  const isSure = leadsQuery || nearby.candidates.length > 0;
   return [...nearby.candidates, ...(isSure ? [{ place: best.place, score: best.score - LANDMARK_ALONE_COST }] : [])];
 }

@@ -9,8 +9,8 @@ export interface Matcher {
   literalLength(typed: string): number;
 }
 
-export const WHOLE_FIT = 100;
-export const CORE_FIT = 90;
+const WHOLE_FIT = 100;
+const CORE_FIT = 90;
 const PART_FIT = 40;
 const SCATTERED_FIT = 30;
 const FOR_COVERAGE = 32;

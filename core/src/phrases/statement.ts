@@ -13,7 +13,7 @@ export const STATEMENT: { full: Bilingual; line: Bilingual } = {
       "Official records decide a permit's status and validity.",
   },
   line: {
-    zh: '独立工具，信息仅供参考，以现场标志和官方信息为准。',
+    zh: '独立工具，仅供参考，以现场标志和官方信息为准。',
     en: 'Independent tool, for reference only. Signs and official sources come first.',
   },
 };

@@ -107,9 +107,12 @@ test('the English name is shown in English, unless Chinese was typed', () => {
   ]);
 });
 
-test.each(['', '  ', '.*', '🚗', '上海外滩', 'constructor', '十号线'])('%j finds nothing', (query) => {
-  expect(search(query)).toEqual([]);
-});
+test.each(['', '  ', '.*', '🚗', '上海外滩', '不存在的地方zgc', 'ymy nowhere', 'constructor', '十号线'])(
+  '%j finds nothing',
+  (query) => {
+    expect(search(query)).toEqual([]);
+  },
+);
 
 test('any text gives a well-formed reply with no place twice', () => {
   const unit = fc.oneof(fc.constantFrom(...'北京大学园 ,3bjdx'), fc.string({ unit: 'binary', maxLength: 1 }));

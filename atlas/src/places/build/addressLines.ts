@@ -14,6 +14,7 @@ import { romanize } from './romanize';
 
 const ROADSIDE_M = 600;
 const FARTHEST_HINT_M = 3000;
+const NAMES_A_RING = /[二三四五六]环/;
 
 const inBothLanguages = ({ name, nameEn }: Names): Bilingual => ({ zh: name, en: nameEn || name });
 const inLanguage = (parts: readonly Bilingual[], lang: Language): string[] => parts.map((part) => part[lang]);
@@ -65,7 +66,7 @@ function districtFinder(features: readonly MapFeature[]): (place: Place) => Bili
   return ({ lat, lng }) => districts.find(({ outline }) => outline.encloses([lat, lng]))?.name;
 }
 
-/** `地铁站 · 朝阳区 · 三环沿线 · 近建国路`. A neighbour is added where no road is near, or a namesake has the same line. */
+/** `地铁站 · 朝阳区 · 三环至四环 · 近建国路`. A neighbour is added where no road is near, or a namesake has the same line. */
 export function addressLines(
   places: readonly Place[],
   placeTree: PointTree,
@@ -89,8 +90,9 @@ export function addressLines(
     const { kind, name, street } = place;
     if (kind === KINDS.district) return { place, parts: [kind.label], near: [] };
     const spot: RoadSpot | undefined = map.roadSpots[spotTree.nearest(place, FARTHEST_HINT_M) ?? -1];
-    const parts = [kind.label, districtOf(place), spot && bandOf(spot.segment), street ? asSigned(street) : null];
     const isRoadside = spot && !street && spot.name.zh !== name && distanceM(place, spot) <= ROADSIDE_M;
+    const band = isRoadside && NAMES_A_RING.test(spot.name.zh) ? null : spot && bandOf(spot.segment);
+    const parts = [kind.label, districtOf(place), band, street ? asSigned(street) : null];
     return { place, parts: parts.filter((part) => !!part), near: isRoadside ? [spot.name] : [] };
   });
   const isVague = ({ place, near }: Address): boolean =>
