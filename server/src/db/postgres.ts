@@ -19,8 +19,9 @@ export function postgresDialect(url: string, demo: boolean): Dialect {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    // A connection whose query timed out goes back to the pool, so one to a vanished host must be retired by age.
-    maxLifetimeSeconds: 60,
+    // Only in this mode does pg close a connection whose query timed out. Otherwise it goes back to the pool, where it
+    // may be dead, or inside a late `begin` that would swallow other requests' writes.
+    pipeline: true,
     // Both are short of the 10 s that the app waits, so it hears why a call failed.
     connectionTimeoutMillis: 5000,
     query_timeout: 9000,
