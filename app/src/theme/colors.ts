@@ -21,7 +21,6 @@ export const lightColors = {
   dangerFill: '#C8352F',
   onFill: WHITE,
   tint: '#E9EFFF',
-  tintStrong: '#C7D6FE',
   scrim: 'rgba(23, 32, 51, 0.45)',
   none: 'transparent',
   navy: { fill: '#172033', raised: '#232F47', line: '#2E3B57', text: WHITE, textSoft: '#8FA9F8' },
@@ -78,7 +77,6 @@ export const darkColors: Colors = {
   accentText: '#9DB5FF',
   accentFill: '#3562E3',
   tint: '#1E2C54',
-  tintStrong: '#33498A',
   scrim: 'rgba(0, 0, 0, 0.6)',
   tone: {
     clear: { fill: '#10322A', mark: '#34D399', text: '#A7F0D3' },

@@ -44,20 +44,10 @@ interface StackPageProps extends PageProps {
   /** Stays in view above the keyboard and the home bar. */
   footer?: ReactNode;
   navy?: boolean;
-  /** False for content that scrolls by itself. */
-  scroll?: boolean;
 }
 
 /** The scaffold of a pushed screen. */
-export function StackPage({
-  title,
-  subtitle,
-  footer,
-  navy,
-  scroll = true,
-  children,
-  testID,
-}: StackPageProps): ReactElement {
+export function StackPage({ title, subtitle, footer, navy, children, testID }: StackPageProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
@@ -80,13 +70,9 @@ export function StackPage({
             </View>
           </View>
         </View>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.content, styles.unscrolled]}>{children}</View>
-        )}
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+          {children}
+        </ScrollView>
         {!!footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
@@ -98,7 +84,6 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  unscrolled: { flex: 1, paddingBottom: 0 },
   tabTitle: { gap: spacing.hair, paddingTop: spacing.xl },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingRight: spacing.gutter },
   navy: {

@@ -55,9 +55,9 @@ export const strings = defineStrings({
     holdPermitHint: 'Record it, so that routes count it',
     selfReportedText: "What you record is shown as self-reported and isn't checked. Official values replace it.",
     permitType: 'Permit type',
-    permitTypes: { withinSixRing: 'Inside the 6th Ring (六环内)', sixRing: 'Outside the 6th Ring (六环外)' },
+    permitTypes: { withinSixRing: 'Inner permit (六环内)', sixRing: 'Outer permit (六环外)' },
     permitAreas: {
-      withinSixRing: 'Valid in all of Beijing. Other bans still apply.',
+      withinSixRing: 'Valid inside and outside the 6th Ring. Other bans still apply.',
       sixRing: 'Valid on and outside the 6th Ring, but not on the ordinary roads of Tongzhou.',
     },
     firstDay: 'First valid day',

@@ -4,10 +4,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '@/app/store';
 
-export const permitTermsSchema = z.object({ type: permitTypeSchema, from: z.iso.date(), to: z.iso.date() });
-export type PermitTerms = z.infer<typeof permitTermsSchema>;
-
-const recordedPermitSchema = permitTermsSchema.extend({ id: z.string(), vehicleId: z.string() });
+const recordedPermitSchema = z.object({
+  id: z.string(),
+  vehicleId: z.string(),
+  type: permitTypeSchema,
+  from: z.iso.date(),
+  to: z.iso.date(),
+});
 
 /** A permit that the driver says they hold. */
 export type RecordedPermit = z.infer<typeof recordedPermitSchema>;
