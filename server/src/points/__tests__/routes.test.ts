@@ -64,6 +64,17 @@ it('gives only the changes and deletions since a cursor, even if the clock was s
   expect((await pointsOf(server, '2020-01-01T00:00:00Z')).complete).toBe(true);
 });
 
+it('keeps large replies apart, and never repeats one after a change', async () => {
+  const server = await startTestServer();
+  const cameras = (title) => Array.from({ length: 600 }, (_, id) => `${id},camera,${title},39.9,116.4`);
+  const before = await pointsOf(server);
+  await importRows(server, cameras('Old'));
+  expect((await pointsOf(server, before.cursor)).points).toHaveLength(600);
+  expect((await pointsOf(server)).points).toHaveLength(600 + before.points.length);
+  await importRows(server, cameras('New'));
+  expect((await pointsOf(server)).points.filter(({ title }) => title === 'New')).toHaveLength(600);
+});
+
 it("changes nothing at a restart, and keeps ids and the operator's data on a new map", async () => {
   let server = await startTestServer({ pack });
   const rules = editedRules(({ calendar }) => calendar.rotation.pop());

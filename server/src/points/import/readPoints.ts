@@ -7,7 +7,7 @@ import { readGeoJson } from './readGeoJson';
 import { readPoint } from './readPoint';
 
 /** Every phone keeps a copy of them all. */
-const MAX_POINTS = 50_000;
+const MAX_POINTS = 20_000;
 const LOOKS_LIKE_JSON = /^[\s[]*\{|"FeatureCollection"/;
 
 export interface PointsRead {
