@@ -1,3 +1,4 @@
+import { MAX_VEHICLES } from '@bjnav/core/api';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { BEIJING_CAR, Client, HEBEI_CAR } from './client';
@@ -162,6 +163,14 @@ describe('vehicles', () => {
     expect(selectVehicles(store.getState())[0].truck).toBe(true);
   });
 
+  it('keeps on the device a vehicle that a full account refuses', async () => {
+    await launchSignedIn();
+    for (let n = 0; n < MAX_VEHICLES; n++) await elsewhere.upload({ ...HEBEI_CAR, plate: `冀B${10_000 + n}` });
+    await happen(() => addVehicle(BEIJING_CAR));
+    expect(selectVehicles(store.getState())[0]).toMatchObject({ ...BEIJING_CAR, ownerId: null });
+    expect(platesHere()).toHaveLength(MAX_VEHICLES + 1);
+  });
+
   it('follows another device, and fetches again a vehicle that damaged storage lost', async () => {
     const { id } = await elsewhere.upload();
     await launchSignedIn();
@@ -201,6 +210,13 @@ describe('the account screen', () => {
     await expectNothingOfTheAccount();
     expect([platesHere(), platesThere()]).toEqual([[BEIJING_CAR.plate], [HEBEI_CAR.plate]]);
     expect([...world.api.data.accounts[0].tokens]).toEqual([elsewhere.token]);
+  });
+
+  it('drops an account that was deleted on another device', async () => {
+    await press('back');
+    await elsewhere.ok('POST', '/account/deletion', {});
+    await leaveAndReturn();
+    await expectNothingOfTheAccount();
   });
 
   it('acceptance 12: a typed confirmation signs out, clears the device and marks the record, even if the answer is lost once', async () => {

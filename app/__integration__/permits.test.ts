@@ -1,3 +1,4 @@
+import { NO_RESULT_NOTE } from '@bjnav/core/api';
 import { beijingIso } from '@bjnav/core/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -61,6 +62,15 @@ describe('applying', () => {
     expect(screen.getByTestId('new-application')).toBeDisabled();
   });
 
+  it('points to recording a permit when the server has no authority', async () => {
+    world.api.data.accounts[0].link = 'unavailable';
+    await open('OfficialLink');
+    expect(screen.queryByTestId('link')).toBeNull();
+    expect(screen.getByTestId('link-prompt')).toHaveTextContent(/not connected to a permit authority.*Record a permit/);
+    await press('link-prompt-action');
+    expect(screen.getByTestId('hold-permit')).toBeOnTheScreen();
+  });
+
   it('sends one application for a double tap whose answer is lost, and its retry', async () => {
     await link();
     await press('new-application');
@@ -118,6 +128,16 @@ describe('results', () => {
     await launch();
     expect(screen.getByTestId('application-status')).toHaveTextContent('Rejected (simulated)');
     expect(notificationCentre.shown).toHaveLength(1);
+  });
+
+  it("passes on the server's 7-day limit", async () => {
+    Object.assign(world.api.data.accounts[0].applications[0], {
+      status: 'failed',
+      note: NO_RESULT_NOTE,
+      unannounced: true,
+    });
+    await leaveAndReturn();
+    expect(notificationCentre.shown[0].content.body).toContain('No result after 7 days: check official channel');
   });
 
   it('announces once when the acknowledgement does not get through', async () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { flushStore, store } from '@/app/store';
 import { signIn } from '@/features/account/sessionThunks';
@@ -64,8 +64,6 @@ async function toFakeApi(config: InternalAxiosRequestConfig) {
   return response;
 }
 
-configure({ asyncUtilTimeout: 5000 });
-
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-06T10:00:00+08:00') });
   Object.assign(world, { api: createFakeApi(), unreachable: null, unanswered: null });
@@ -108,7 +106,6 @@ export const currentScreen = () => navigationRef.getCurrentRoute()!.name;
 
 export async function launch() {
   await renderApp();
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await settle();
 }
 

@@ -9,6 +9,7 @@ import { syncVehicles } from '@/features/account/vehicleSync';
 import { refreshLink } from '@/features/permits/linkThunks';
 import { selectApplications, selectAwaitsResult } from '@/features/permits/permitsSlice';
 import { selectUnsentReminderId, sendReminders } from '@/features/reminders/reminderSync';
+import { reportCrash } from '@/services/crashReports';
 import { checkForResults } from '@/services/push/pushService';
 import { useAppActive } from './useAppActive';
 
@@ -41,7 +42,7 @@ function useChore(chore: Chore, isDue: (state: RootState) => unknown, everyMs = 
 export function useAccountSync(): void {
   const dispatch = useAppDispatch();
   const active = useAppActive();
-  useEffect(() => void dispatch(dropOrphanToken()), [dispatch]);
+  useEffect(() => void dispatch(dropOrphanToken()).catch(reportCrash), [dispatch]);
 
   useChore(refreshAll, () => active, AT_REST_MS);
   useChore(syncVehicles, selectVehicleChange);

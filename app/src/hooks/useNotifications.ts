@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/app/hooks';
 import { reminderSwitchesDropped, selectAwaitsResult } from '@/features/permits/permitsSlice';
+import { readPermission } from '@/features/reminders/permission';
 import { reminderNotice, selectReminders } from '@/features/reminders/reminders';
-import { settingsChanged } from '@/features/settings/settingsSlice';
 import { useLanguage } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { reportCrash } from '@/services/crashReports';
@@ -30,11 +30,8 @@ export function useNotifications(): void {
   const wantsResults = useAppSelector((state) => state.permits.resultsOn && selectAwaitsResult(state));
 
   useEffect(() => {
-    if (!active) return;
-    notifier
-      .permission()
-      .then((notifPermission) => notifPermission !== permission && dispatch(settingsChanged({ notifPermission })))
-      .catch(reportCrash);
+    // Clearing the device resets the stored answer, which is why a change of it also asks the system.
+    if (active) dispatch(readPermission()).catch(reportCrash);
   }, [active, permission, dispatch]);
 
   useEffect(() => {

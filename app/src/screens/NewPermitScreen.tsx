@@ -10,6 +10,7 @@ import { selectLink, selectLinked } from '@/features/permits/permitsSlice';
 import { readOffer } from '@/features/permits/permitThunks';
 import { SimulationNote } from '@/features/permits/SimulationNote';
 import { strings } from '@/features/permits/strings';
+import { StatementLine } from '@/features/statement/StatementLine';
 import { selectChosenVehicle, selectVehicles } from '@/features/vehicles/vehiclesSlice';
 import { useLoad } from '@/hooks/useRequest';
 import { useStrings } from '@/i18n';
@@ -46,6 +47,7 @@ export function NewPermitScreen({ navigation, route }: ScreenProps<'NewPermit'>)
             onOfferChanged={offer.run}
           />
         )}
+        <StatementLine />
       </MembersOnly>
     </StackPage>
   );

@@ -38,8 +38,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       </StackPage>
     );
   }
+  const reason = returningUser ? t.expired : t.purpose;
   return (
-    <StackPage testID="sign-in-screen" navy title={t[step]} subtitle={returningUser ? t.expired : t.purpose}>
+    <StackPage testID="sign-in-screen" navy title={t[step]} subtitle={step === 'reset' ? undefined : reason}>
       {step === 'reset' ? (
         <ResetForm {...form} />
       ) : (

@@ -6,7 +6,7 @@ import { HttpError } from '../http/errors';
 import type { Mailer } from '../mail/mailer';
 import { resetMail } from '../mail/resetMail';
 import { hashPassword } from './passwords';
-import { spend } from './quotas';
+import { spend, spendOrRefuse } from './quotas';
 import { digest } from './secrets';
 import { forgiveGuesses } from './signIn';
 
@@ -46,6 +46,7 @@ export async function resetPassword(
   { code, password }: NewPassword,
   address: string,
 ): Promise<string> {
+  await spendOrRefuse(context, { key: `reset from ${address}`, limit: 1000, windowMs: HOUR_MS });
   const passwordHash = await hashPassword(password);
   const { uid, email } = await context.db.transaction().execute(async (trx) => {
     const used = await trx

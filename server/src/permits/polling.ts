@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isPending, NO_RESULT_NOTE } from '@bjnav/core/api';
 import type { ServerContext } from '../context';
 import type { ApplicationRow } from '../db/accountTables';
@@ -42,5 +43,7 @@ export async function pollApplications(context: ServerContext): Promise<void> {
   for (const application of due) {
     const claimed = await claim(context, application);
     if (claimed) await check(context, claimed);
+    // SQLite answers at once, so a long list would otherwise keep requests waiting until its end.
+    await setImmediate();
   }
 }

@@ -35,7 +35,7 @@ export function CommentForm({ pointId }: { pointId: string }): ReactElement {
         control={control}
         name="text"
         label={t.field}
-        hint={`${countCharacters(text)} / ${COMMENT_LIMITS.max}`}
+        hint={text && `${countCharacters(text)} / ${COMMENT_LIMITS.max}`}
         describeError={() => t.rule}
       />
       <FailureNote error={request.error} words={t.refusals} />

@@ -23,7 +23,7 @@ export const strings = defineStrings({
     category: '类别',
     categories: { data: '数据', navigation: '导航', permit: '进京证', other: '其他' },
     field: '问题或建议',
-    rule: (count) => `请输入 ${min} 至 ${max} 个字，已输入 ${count} 个。`,
+    rule: (count) => `${min} 至 ${max} 字，已输入 ${count} 字`,
     point: '关于此点位',
     privacy: '运营方会看到反馈内容和你的邮箱。',
     send: '提交反馈',

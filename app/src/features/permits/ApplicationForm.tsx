@@ -2,11 +2,12 @@ import type { PermitOffer, Vehicle } from '@bjnav/core/api';
 import { formatDay } from '@bjnav/core/phrases';
 import type { PermitType } from '@bjnav/core/rules';
 import { type ReactElement, useState } from 'react';
+import { useAppSelector } from '@/app/hooks';
 import { Button, ChoiceRow, Labelled, Rows, Segmented, Surface } from '@/components/ui';
 import { FailureNote } from '@/features/account/FailureNote';
+import { strings as vehicleStrings } from '@/features/vehicles/strings';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useRequest } from '@/hooks/useRequest';
-import { useAppSelector } from '@/app/hooks';
 import { useLanguage } from '@/i18n';
 import { newId } from '@/lib/newId';
 import { useStackNavigation } from '@/navigation/routes';
@@ -75,6 +76,7 @@ export function ApplicationForm({ vehicles, firstPlate, offer, onOfferChanged }:
         <Segmented
           testID="application-type"
           label={t.permitType}
+          hint={vehicleStrings[lang].permitAreas[permitType]}
           options={TYPES.map((value) => ({ value, label: t.type[value] }))}
           value={permitType}
           onChange={(value) => choose({ permitType: value })}

@@ -8,7 +8,7 @@ import { ReminderToggle } from '@/features/reminders/ReminderToggle';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/i18n';
 import { ApplicationRow } from './ApplicationRow';
-import { selectApplications } from './permitsSlice';
+import { selectApplications, selectLink } from './permitsSlice';
 import { applicationsOfNote } from './permitWords';
 import { strings } from './strings';
 
@@ -17,7 +17,8 @@ export function PermitCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const signedIn = useAppSelector(selectSignedIn);
   const applications = applicationsOfNote(useAppSelector(selectApplications), vehicle.plate, useNow());
-  const invitation = signedIn ? t.cardMember : t.cardGuest;
+  const forMembers = useAppSelector(selectLink)?.state === 'unavailable' ? t.cardElsewhere : t.cardMember;
+  const invitation = signedIn ? forMembers : t.cardGuest;
   return (
     <Rows>
       <Row

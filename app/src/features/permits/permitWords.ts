@@ -55,7 +55,7 @@ export function resultWords(application: PermitApplication, lang: Language): { t
   const t = strings[lang];
   return {
     title: markSimulated(t.resultTitle(t.status[status]), simulated, lang),
-    body: [plate, t.type[permitType], outcomeText(application, lang)].join(' · '),
+    body: `${plate} · ${t.type[permitType]}\n${outcomeText(application, lang)}`,
   };
 }
 

@@ -24,8 +24,7 @@ export function NotificationToggle({ value, onChange, ...row }: NotificationTogg
         {...row}
         icon="notifications-off"
         tone="caution"
-        subtitle={t.permissionNeeded}
-        value={common.openSettings}
+        subtitle={`${t.permissionNeeded}\n${common.openSettings}`}
         onPress={openSettings}
       />
     );

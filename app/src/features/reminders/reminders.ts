@@ -7,6 +7,7 @@ import type { RootState } from '@/app/store';
 import { selectApplications } from '@/features/permits/permitsSlice';
 import { markSimulated } from '@/features/permits/permitWords';
 import { strings as permitStrings } from '@/features/permits/strings';
+import { strings as vehicleStrings } from '@/features/vehicles/strings';
 import { selectStandingPermits } from '@/features/vehicles/traits';
 import { selectVehicles } from '@/features/vehicles/vehiclesSlice';
 import type { ScheduledNotice } from '@/services/notifications/types';
@@ -61,12 +62,16 @@ export function reminderNotice(
   lang: Language,
 ): ScheduledNotice {
   const t = strings[lang];
-  const facts = [plate, permitStrings[lang].type[type], t.lastDay(formatDay(validTo, lang))];
+  const facts = [
+    plate,
+    permitStrings[lang].type[type],
+    ...(source === 'recorded' ? [vehicleStrings[lang].selfReported] : []),
+  ];
   return {
     id: `reminder ${id} ${atMs}`,
     atMs,
     applicationId: source === 'recorded' ? null : id,
     title: markSimulated(t.noticeTitle(leadDays), source === 'simulated', lang),
-    body: (source === 'recorded' ? [...facts, t.selfReported] : facts).join(' · '),
+    body: `${facts.join(' · ')}\n${t.lastDay(formatDay(validTo, lang))}`,
   };
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Client } from '../../../../app/__integration__/client';
+import { tableNames } from '../../testing/testDatabase';
 import { startTestServer, type TestServer, type TestServerOptions } from '../../testing/testServer';
 
 export * from '../../../../app/__integration__/client';
@@ -17,10 +18,10 @@ export const logIn = (
 ) => server.call('POST', '/auth/login', { body: { email, password }, from });
 
 /** Every row of every table. */
-export async function dumpDatabase({ context: { db } }: TestServer) {
-  const tables = await db.introspection.getTables();
+export async function dumpDatabase({ context }: TestServer) {
+  const tables = await tableNames(context);
   const rows = await Promise.all(
-    tables.map(({ name }) => sql`select * from ${sql.table(name)} order by 1`.execute(db)),
+    tables.map((name) => sql`select * from ${sql.table(name)} order by 1`.execute(context.db)),
   );
   return JSON.stringify(rows.map((result) => result.rows));
 }

@@ -98,7 +98,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('text', 'text', required)
       .addColumn('createdAt', 'bigint', required),
     schema.createIndex('commentsByPoint').on('comments').columns(['pointId', 'createdAt', 'id']),
-    schema.createIndex('commentsByUser').on('comments').column('uid'),
+    schema.createIndex('commentsByUser').on('comments').columns(['uid', 'pointId', 'createdAt', 'id']),
 
     schema
       .createTable('feedback')
@@ -116,7 +116,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .createTable('standInFilings')
       .addColumn('ref', 'text', key)
       .addColumn('applicationId', 'text', (column) =>
-        column.notNull().references('applications.id').onDelete('cascade'),
+        column.notNull().unique().references('applications.id').onDelete('cascade'),
       )
       .addColumn('status', 'text', required)
       .addColumn('validFrom', 'text', required)
