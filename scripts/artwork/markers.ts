@@ -5,7 +5,7 @@ const [BLUE, NAVY, RED, AMBER, GREEN, SLATE, WHITE] = [
   '#172033',
   '#D9453F',
   '#C9760F',
-  '#0B9566',
+  '#0C9468',
   '#667289',
   '#FFFFFF',
 ];

@@ -11,19 +11,51 @@ export interface LiveActivityState {
   progress: number;
 }
 
-interface LiveActivity {
-  start(state: LiveActivityState): Promise<void>;
-  update(state: LiveActivityState): Promise<void>;
+type NativeState = Omit<LiveActivityState, 'maneuver'> & { symbol: string };
+
+interface LiveActivity<State> {
+  start(state: State): Promise<void>;
+  update(state: State): Promise<void>;
   /** Also clears an activity left by a run that was killed. */
   end(): Promise<void>;
 }
 
-// modules/trip-activity, which only iOS builds contain.
-const native = requireOptionalNativeModule<LiveActivity>('TripActivity');
+/** SF Symbols that iOS 16 has. */
+const SYMBOLS: Record<ManeuverType, string> = {
+  depart: 'location.north.fill',
+  straight: 'arrow.up',
+  'slight-left': 'arrow.up.left',
+  'slight-right': 'arrow.up.right',
+  left: 'arrow.turn.up.left',
+  right: 'arrow.turn.up.right',
+  'sharp-left': 'arrow.down.left',
+  'sharp-right': 'arrow.down.right',
+  uturn: 'arrow.uturn.down',
+  'keep-left': 'arrow.up.left',
+  'keep-right': 'arrow.up.right',
+  'keep-middle': 'arrow.up',
+  'ramp-left': 'arrow.up.left',
+  'ramp-right': 'arrow.up.right',
+  'exit-left': 'arrow.up.left',
+  'exit-right': 'arrow.up.right',
+  roundabout: 'arrow.counterclockwise',
+  'roundabout-exit': 'arrow.up.right',
+  arrive: 'flag.checkered',
+};
 
-/** The trip on the lock screen and in the dynamic island. Calls take effect in order, and do nothing where unsupported. */
-export const liveActivity: LiveActivity = {
-  start: async (state) => native?.start(state),
-  update: async (state) => native?.update(state),
-  end: async () => native?.end(),
+// modules/trip-activity, which only iOS builds contain.
+const native = requireOptionalNativeModule<LiveActivity<NativeState>>('TripActivity');
+
+const toNative = ({ maneuver, ...texts }: LiveActivityState): NativeState => ({ ...texts, symbol: SYMBOLS[maneuver] });
+
+let previous: Promise<void> = Promise.resolve();
+
+/** Native calls run side by side, so without this an end could overtake its start and leave the activity showing. */
+const inTurn = (call: () => Promise<void> | undefined): Promise<void> => (previous = previous.then(call, call));
+
+/** The trip on the lock screen and in the dynamic island. It does nothing where they are not supported. */
+export const liveActivity: LiveActivity<LiveActivityState> = {
+  start: (state) => inTurn(() => native?.start(toNative(state))),
+  update: (state) => inTurn(() => native?.update(toNative(state))),
+  end: () => inTurn(() => native?.end()),
 };

@@ -32,9 +32,9 @@ export const lightColors = {
     neutral: { fill: '#EDF1F7', mark: '#5E5E5E', text: '#474D59' },
   },
   map: {
-    ground: '#F1F3F7',
+    ground: '#EDF0F5',
     /** The ground, seen through. */
-    veil: 'rgba(241, 243, 247, 0.8)',
+    veil: 'rgba(237, 240, 245, 0.8)',
     chosen: '#3F6FF3',
     chosenEdge: '#2348B5',
     other: '#B4C4EE',
@@ -45,14 +45,7 @@ export const lightColors = {
     closedZone: 'rgba(217, 69, 63, 0.08)',
     uncertainZone: 'rgba(226, 144, 42, 0.1)',
     halo: WHITE,
-    car: '#2F59D6',
-    carEstimated: '#7C8699',
-    restriction: '#D9453F',
-    camera: '#232F47',
-    notice: '#C9771A',
     start: '#0C9468',
-    end: '#172033',
-    station: '#2F59D6',
   },
   plate: {
     smallBlue: { top: '#1646B8', bottom: '#1646B8', text: WHITE },
@@ -96,7 +89,5 @@ export const darkColors: Colors = {
     restricted: '#F2605A',
     closedZone: 'rgba(242, 96, 90, 0.14)',
     uncertainZone: 'rgba(240, 166, 74, 0.14)',
-    camera: '#566893',
-    end: '#566893',
   },
 };

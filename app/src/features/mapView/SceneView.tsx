@@ -1,10 +1,11 @@
-import { CENTRAL_BEIJING } from '@bjnav/core/geo';
+import { CENTRAL_BEIJING, type LatLng } from '@bjnav/core/geo';
 import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useTiles } from '@/hooks/useTiles';
 import { makeStyles } from '@/theme';
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
+import { pickAt } from './pick';
 import { poseFor, viewportOf } from './pose';
 import type { SceneViewProps } from './scene';
 import { markersInView, thinMarkers } from './thinMarkers';
@@ -12,7 +13,7 @@ import type { Size, Viewport } from './viewport';
 
 const WHOLE_CITY: Viewport = { center: CENTRAL_BEIJING, zoom: 10, heading: 0 };
 
-function SizedScene({ scene, size, ...handlers }: SceneViewProps & { size: Size }): ReactElement {
+function SizedScene({ scene, size, onLinePress, ...handlers }: SceneViewProps & { size: Size }): ReactElement {
   const { sources, maps } = useTiles();
   const [viewport, setViewport] = useState(() =>
     scene.camera.mode === 'free' ? WHOLE_CITY : viewportOf(poseFor(scene.camera, scene.insets, size)),
@@ -20,6 +21,13 @@ function SizedScene({ scene, size, ...handlers }: SceneViewProps & { size: Size 
   const zoomStep = Math.floor(viewport.zoom * 2) / 2;
   const thinned = useMemo(() => thinMarkers(scene.markers, zoomStep), [scene.markers, zoomStep]);
   const markers = useMemo(() => markersInView(thinned, viewport, size), [thinned, viewport, size]);
+
+  function tap(at: LatLng): void {
+    const { marker, line } = pickAt({ ...scene, markers }, at, viewport.zoom);
+    if (marker !== undefined) handlers.onMarkerPress?.(marker);
+    if (line !== undefined) onLinePress?.(line);
+  }
+
   return (
     <>
       <MapCanvas
@@ -28,6 +36,7 @@ function SizedScene({ scene, size, ...handlers }: SceneViewProps & { size: Size 
         tiles={sources}
         size={size}
         viewport={viewport}
+        onTap={tap}
         onRest={setViewport}
       />
       <MapCredit maps={maps} insets={scene.insets} />

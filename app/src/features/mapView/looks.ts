@@ -12,9 +12,6 @@ export interface Stroke {
 export const LINE_ROLES: SceneLine['role'][] = ['other', 'chosen', 'caveat', 'restricted', 'driven'];
 export const ZONE_TONES: SceneZone['tone'][] = ['uncertain', 'closed'];
 
-/** Only whole routes answer a tap. */
-export const isPressable = (role: SceneLine['role']): boolean => role === 'other' || role === 'chosen';
-
 /** A line is an edge with a core on it. */
 export function lineStrokes(role: SceneLine['role'], { map }: Colors): Stroke[] {
   const width = role === 'other' ? mapStrokes.other : mapStrokes.chosen;

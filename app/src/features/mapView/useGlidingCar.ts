@@ -1,7 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { carBetween, glideMs } from './glide';
+import { everyFrame, glideMs, headingBetween, placeBetween } from './glide';
 import type { SceneCar } from './scene';
+
+const carBetween = (from: SceneCar, to: SceneCar, share: number): SceneCar => ({
+  ...to,
+  ...placeBetween(from, to, share),
+  heading: to.heading === null ? null : headingBetween(from.heading ?? to.heading, to.heading, share),
+});
 
 /** The car on its way to the latest fix. It changes on every frame, so call it in a view that draws nothing else. */
 export function useGlidingCar(car: SceneCar): SceneCar {
@@ -12,18 +18,12 @@ export function useGlidingCar(car: SceneCar): SceneCar {
 
   useEffect(() => {
     if (still) return;
-    const from = latest.current.car;
-    const fixMs = performance.now();
-    const durationMs = glideMs(fixMs - latest.current.fixMs);
-    latest.current.fixMs = fixMs;
-    let frame = requestAnimationFrame(function step() {
-      const elapsedMs = performance.now() - fixMs;
-      const share = elapsedMs < durationMs ? elapsedMs / durationMs : 1;
+    const { car: from, fixMs } = latest.current;
+    latest.current.fixMs = performance.now();
+    return everyFrame(glideMs(performance.now() - fixMs), (share) => {
       latest.current.car = carBetween(from, { lat, lng, heading, estimated }, share);
       setShown(latest.current.car);
-      if (share < 1) frame = requestAnimationFrame(step);
     });
-    return () => cancelAnimationFrame(frame);
   }, [lat, lng, heading, estimated, still]);
 
   return still ? car : shown;

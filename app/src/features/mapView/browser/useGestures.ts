@@ -1,15 +1,11 @@
-import type { Map as LibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { Map as LibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
-import { spacing } from '@/theme';
 import type { CanvasProps } from '../canvas';
-import { OVERLAYS } from '../mapLibre/overlays';
 import { watchLongPress } from './longPress';
-
-const PRESSABLE = new Set(OVERLAYS.filter(({ pressable }) => pressable).map(({ id }) => id));
 
 export function useGestures(
   map: LibreMap,
-  { size, onRest, onLinePress, onLongPress }: CanvasProps,
+  { size, onRest, onTap, onLongPress }: CanvasProps,
   onMovedByHand: () => void,
 ): void {
   const moved = useEffectEvent(onMovedByHand);
@@ -24,18 +20,7 @@ export function useGestures(
     const { lat, lng } = map.unproject(point);
     onLongPress?.({ lat, lng });
   });
-  const tapped = useEffectEvent(({ point: { x, y } }: MapMouseEvent) => {
-    // A line right under the finger wins over one that is merely within its reach.
-    const line = [spacing.hair, spacing.lg]
-      .flatMap((reach) =>
-        map.queryRenderedFeatures([
-          [x - reach, y - reach],
-          [x + reach, y + reach],
-        ]),
-      )
-      .find(({ source }) => PRESSABLE.has(source));
-    if (line) onLinePress?.(line.properties.id);
-  });
+  const tapped = useEffectEvent(onTap);
 
   useEffect(() => {
     const watching = new AbortController();
@@ -44,7 +29,7 @@ export function useGestures(
       map.on('movestart', ({ originalEvent }) => originalEvent && moved()),
       map.on('wheel', () => moved()),
       map.on('moveend', () => rested()),
-      map.on('click', (event) => tapped(event)),
+      map.on('click', ({ lngLat }) => tapped(lngLat)),
       // Tiles fail whenever the network does, and the screen says that itself.
       map.on('error', (event) => 'tile' in event || console.error(event.error)),
     ];

@@ -2,7 +2,7 @@ import type { Vertex } from '@bjnav/core/geo';
 import type { FeatureCollection } from 'geojson';
 import type { FillLayerSpecification, LineLayerSpecification } from 'maplibre-gl';
 import type { Colors } from '@/theme';
-import { isPressable, LINE_ROLES, lineStrokes, type Stroke, ZONE_TONES, zoneLook } from '../looks';
+import { LINE_ROLES, lineStrokes, type Stroke, ZONE_TONES, zoneLook } from '../looks';
 import type { MapScene } from '../scene';
 
 export interface Figure {
@@ -14,7 +14,6 @@ export interface Figure {
 export interface Overlay {
   id: string;
   geometry: 'Polygon' | 'MultiLineString';
-  pressable: boolean;
   figuresIn(scene: MapScene): Figure[];
   layers(colors: Colors): (FillLayerSpecification | LineLayerSpecification)[];
 }
@@ -33,7 +32,6 @@ const strokeLayer = (source: string, { color, width, dashes }: Stroke, index: nu
 const zoneOverlays = ZONE_TONES.map((tone): Overlay => ({
   id: tone,
   geometry: 'Polygon',
-  pressable: false,
   figuresIn: ({ zones }) =>
     zones.filter((zone) => zone.tone === tone).map(({ id, outline }) => ({ id, vertices: outline })),
   layers(colors) {
@@ -51,7 +49,6 @@ const lineOverlays = LINE_ROLES.flatMap((role) =>
     return {
       id,
       geometry: 'MultiLineString',
-      pressable: isPressable(role),
       figuresIn: ({ lines }) =>
         lines.filter((line) => line.role === role && line.vertices.length >= LONG_LINE_VERTICES === long),
       layers: (colors) => lineStrokes(role, colors).map((stroke, index) => strokeLayer(id, stroke, index)),
