@@ -5,7 +5,8 @@ import { featureNames, featureShapes } from './featureFigures';
 import { areaKind, boundaryKind, labelKind, lineKind } from './featureKinds';
 import { packFigures } from './figures';
 import { LABEL_KINDS } from './labels/labelStyles';
-import { roadNames, roadShapes } from './roadFigures';
+import { roadNames } from './roadNames';
+import { roadShapes } from './roadShapes';
 import { SHAPE_KINDS } from './shapeStyles';
 
 export type { Basemap };

@@ -36,7 +36,7 @@ export const lineKind = matcher<ShapeKind>([
   ['waterway=canal', 'river', 11],
   ['waterway=stream', 'stream', 13],
   ['aeroway=runway', 'runway', 10],
-  ['railway=rail', 'rail', 11],
+  ['railway=rail', 'rail', 12],
   ['railway=light_rail|tram', 'rail', 14],
 ]);
 
@@ -47,14 +47,14 @@ export const boundaryKind = matcher<ShapeKind>([
 
 const plainLabelKind = matcher<LabelKind>([
   ['place=city|district|county|borough', 'district', 9, 12],
-  ['place=town', 'town', 11, 15],
+  ['place=town', 'town', 12, 15],
   ['place=suburb|quarter', 'town', 13, 15],
   ['place=village', 'village', 14],
   ['place=hamlet|neighbourhood', 'village', 15],
   ['aeroway=aerodrome', 'airport', 12],
   ['aeroway=terminal', 'airport', 14],
   ['railway=station', 'railStation', 14],
-  ['waterway=river|canal', 'river', 13],
+  ['waterway=river|canal', 'river', 14],
   ['natural=water', 'lake', 16],
   ['leisure=park', 'park', 16],
   ['tourism=zoo|theme_park', 'park', 14],
@@ -74,10 +74,14 @@ const plainLabelKind = matcher<LabelKind>([
   ['shop=supermarket', 'address', 17],
 ]);
 
+/** Zoning labels, and things planned, closed or covered over. */
+const NOT_THERE = /用地$|规划中|^规划|预留|在建|停用|废弃|已盖板|暗[渠沟]/;
+
 /** OSM's tags do not tell the capital from a district, nor a terminus from a goods yard. Their names do. */
 export function labelKind(tags: Tags): Match<LabelKind> | undefined {
-  if (!tags.name) return undefined;
+  if (!tags.name || NOT_THERE.test(tags.name)) return undefined;
   const match = plainLabelKind(tags);
+  if (match?.kind === 'landmark' && tags.wikipedia) return { ...match, minZoom: 14 };
   if (match?.kind === 'district' && /^北京市?$/.test(tags.name)) return { kind: 'city', minZoom: 7, maxZoom: 10 };
   if (match?.kind === 'airport' && tags.name.endsWith('国际机场')) return { kind: 'airport', minZoom: 10 };
   if (match?.kind === 'railStation' && tags.station && tags.station !== 'train') return { kind: 'subway', minZoom: 14 };

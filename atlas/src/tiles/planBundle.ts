@@ -5,6 +5,8 @@ import type { MapPack } from '../pack';
 const COARSE_ZOOM = 14;
 const DETAILED_ZOOM = 16;
 
+/** An extract may reach far beyond these, and the bundle's size must not. */
+const MUNICIPALITY: Bounds = { south: 39.42, west: 115.4, north: 41.08, east: 117.53 };
 /** The 6th Ring with its interchanges. */
 const CITY: Bounds = { south: 39.68, west: 116.07, north: 40.19, east: 116.73 };
 
@@ -17,7 +19,7 @@ const sharedPart = (a: Bounds, b: Bounds): Bounds => ({
 
 export function planBundle({ info: { id, date, sample }, basemap: { bounds } }: MapPack): TileBundle {
   const layers = [
-    { bounds, minZoom: MIN_TILE_ZOOM, maxZoom: COARSE_ZOOM },
+    { bounds: sharedPart(bounds, MUNICIPALITY), minZoom: MIN_TILE_ZOOM, maxZoom: COARSE_ZOOM },
     { bounds: sharedPart(bounds, CITY), minZoom: COARSE_ZOOM + 1, maxZoom: DETAILED_ZOOM },
   ];
   return {

@@ -1,7 +1,7 @@
 import { interpolate } from '@bjnav/core/geo';
 
 // The map stays pale and keeps off strong blue, red and amber, which belong to the route drawn over it.
-export const LAND = '#F1F3F7';
+export const LAND = '#EDF0F5';
 export const ONE_WAY_ARROW = '#A9B2C2';
 const WATER = '#B9D9F3';
 
@@ -16,28 +16,28 @@ export interface ShapeStyle {
 
 const WIDTH_ZOOMS = [7, 10, 12, 13, 14, 15, 16, 17, 18];
 
-const EXPRESSWAY = { colour: '#FAD9A1', edge: '#E2B673' };
-const TRUNK = { colour: '#FCE9BD', edge: '#E3C78C' };
-const AVENUE = { colour: '#FFFFFF', edge: '#C3CBDA' };
-const STREET = { colour: '#FFFFFF', edge: '#D0D7E3' };
-const LANE = { colour: '#FFFFFF', edge: '#DBE0EA' };
+const EXPRESSWAY = { colour: '#FADDAB', edge: '#DFB87B' };
+const TRUNK = { colour: '#FDEEC8', edge: '#E0C795' };
+const AVENUE = { colour: '#FFFFFF', edge: '#BBC4D5' };
+const STREET = { colour: '#FFFFFF', edge: '#CAD2E0' };
+const LANE = { colour: '#FFFFFF', edge: '#D5DBE6' };
 
 /** In the order painted. Ramps lie under the streets that they join. */
 export const SHAPE_STYLES = {
-  grounds: { colour: '#E8ECF5' },
-  wood: { colour: '#E0EEDF' },
-  park: { colour: '#D3EAD3' },
+  grounds: { colour: '#E3E8F3' },
+  wood: { colour: '#DDEBDE' },
+  park: { colour: '#D0E8D1' },
   water: { colour: WATER },
   stream: { colour: WATER, widths: [0, 0, 0.5, 0.7, 1, 1.5, 2.2, 3.5, 6] },
   river: { colour: WATER, widths: [0.5, 0.8, 1.3, 1.9, 3, 5, 8, 14, 24] },
   runway: { colour: '#D5DBE7', widths: [0, 1, 2, 4, 7, 14, 26, 48, 60] },
   district: { colour: '#C4BDD6', widths: [0.5, 0.7, 1, 1, 1, 1.2, 1.2, 1.2, 1.2], dashes: [4, 3] },
   municipality: { colour: '#B3A9CC', widths: [1, 1.3, 1.6, 1.6, 1.8, 2, 2, 2, 2] },
-  rail: { colour: '#C9CFDB', widths: [0, 0.5, 0.7, 0.8, 1, 1.2, 1.4, 1.7, 2.2] },
-  sleepers: { colour: '#C9CFDB', widths: [0, 0, 0, 0, 3.2, 3.6, 4.2, 5, 6], dashes: [1, 11] },
-  service: { ...LANE, widths: [0, 0, 0, 0, 0.5, 0.8, 2, 3.4, 6] },
-  lane: { ...LANE, widths: [0, 0, 0.4, 0.6, 1, 2.2, 3.6, 6, 10] },
-  streetRamp: { ...STREET, widths: [0, 0, 0.4, 0.6, 1, 2.2, 3.4, 5.5, 9] },
+  rail: { colour: '#CDD2DC', widths: [0, 0.5, 0.7, 0.8, 1, 1.2, 1.4, 1.7, 2.2] },
+  sleepers: { colour: '#CDD2DC', widths: [0, 0, 0, 0, 3.2, 3.6, 4.2, 5, 6], dashes: [1, 11] },
+  service: { ...LANE, widths: [0, 0, 0, 0, 0.5, 1.3, 2.2, 3.6, 6] },
+  lane: { ...LANE, widths: [0, 0, 0.4, 0.6, 1.3, 2.2, 3.6, 6, 10] },
+  streetRamp: { ...STREET, widths: [0, 0, 0.4, 0.6, 1.3, 2.2, 3.4, 5.5, 9] },
   trunkRamp: { ...TRUNK, widths: [0, 0, 0.5, 0.8, 1.5, 2.4, 3.8, 6, 10] },
   expresswayRamp: { ...EXPRESSWAY, widths: [0, 0, 0.5, 0.8, 1.5, 2.4, 3.8, 6, 10] },
   tertiary: { ...STREET, widths: [0, 0.3, 0.6, 1.4, 2.2, 3.4, 5, 7.5, 13] },

@@ -4,7 +4,7 @@ import type { Basemap } from '../basemap';
 import { figuresIn, partsOf, tileBox } from '../figures';
 import { type Spot, trackOf } from '../track';
 import { LABEL_KINDS, LABEL_STYLES, type LabelStyle } from './labelStyles';
-import { layOutAlong, layOutPlace, layOutShield, type Layout } from './layOut';
+import { layOutAlong, layOutPlace, type Layout } from './layOut';
 
 export interface Label extends Layout {
   text: string;
@@ -37,7 +37,7 @@ export function candidatesIn(names: Basemap['names'], { z, x, y }: TileAddress):
       if (layout) labels.push({ text, style, rank: choice * MOST_STOPS + stop, ...layout });
     };
 
-    if (style.form === 'place') {
+    if (points.length === 2) {
       if (isInside(points as Spot)) offer(layOutPlace(text, style, points as Spot), 0);
       continue;
     }
@@ -48,7 +48,7 @@ export function candidatesIn(names: Basemap['names'], { z, x, y }: TileAddress):
       const anchor = track.at(distance);
       if (!isInside(anchor)) continue;
       offer(
-        style.form === 'shield' ? layOutShield(text, style, anchor) : layOutAlong(text, style, track, distance),
+        style.form === 'shield' ? layOutPlace(text, style, anchor) : layOutAlong(text, style, track, distance),
         stop,
       );
     }

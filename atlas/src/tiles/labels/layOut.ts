@@ -26,9 +26,9 @@ const WORDS = new Intl.Segmenter('zh', { granularity: 'word' });
 const LONGEST_ROW = 7;
 const ROW_SPACING = 1.2;
 const LETTER_SPACING = 1.16;
-const CLEARANCE = { place: 9, shield: 7, along: 3 };
+const CLEARANCE = { place: 8, shield: 6, along: 3 };
 /** A road's name is left off where the road bends more than this: the chord over the arc. */
-const LEAST_STRAIGHTNESS = 0.95;
+const LEAST_STRAIGHTNESS = 0.985;
 
 /** Chinese characters are square. The painter squeezes any other text that turns out wider. */
 const widthOf = (text: string, size: number): number =>
@@ -58,7 +58,7 @@ function rowsOf(text: string): string[] {
 }
 
 export function layOutPlace(text: string, style: LabelStyle, anchor: Spot): Layout {
-  const rows = rowsOf(text);
+  const rows = style.form === 'shield' ? [text] : rowsOf(text);
   const step = style.size * ROW_SPACING;
   const radius = style.symbol === 'dot' ? DOT_RADIUS : SYMBOL_RADIUS;
   const firstY = anchor[1] + (style.symbol ? radius + 2 + step / 2 : (-step * (rows.length - 1)) / 2);
@@ -70,9 +70,6 @@ export function layOutPlace(text: string, style: LabelStyle, anchor: Spot): Layo
   if (style.symbol) layout.boxes.push(boxAround(anchor, 2 * radius, 2 * radius, CLEARANCE.along));
   return layout;
 }
-
-export const layOutShield = (text: string, style: LabelStyle, anchor: Spot): Layout =>
-  layoutOf(anchor, [[text, anchor]], style);
 
 /** As on Chinese street maps, characters stay upright, and read left to right or top to bottom. */
 export function layOutAlong(text: string, style: LabelStyle, track: Track, middle: number): Layout | null {
