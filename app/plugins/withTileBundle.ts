@@ -29,7 +29,9 @@ const withIosTiles: ConfigPlugin<string> = (config, source) =>
       IOSConfig.XcodeUtils.addResourceFileToGroup({ filepath, groupName: projectName, project, isBuildFile: true });
     }
     // A folder reference keeps its subfolders in the app. Other resources are flattened.
-    project.hasFile(filepath).lastKnownFileType = 'folder';
+    const reference = Object.assign(project.hasFile(filepath), { lastKnownFileType: 'folder' });
+    delete reference.explicitFileType;
+    delete reference.fileEncoding;
     return mod;
   });
 

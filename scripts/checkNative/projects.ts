@@ -26,7 +26,7 @@ function checkIos(project: string): void {
   const xcode = readText(project, `${IOS_APP}.xcodeproj/project.pbxproj`);
   assert.match(xcode, /TripWidget\.appex in Embed/);
   assert.match(xcode, /tile-bundle in Resources/);
-  assert.match(xcode, /lastKnownFileType = folder;[^}]*tile-bundle/);
+  assert.match(xcode, /tile-bundle[^}]*lastKnownFileType = folder;/);
   assert.ok(existsSync(join(project, IOS_APP, TILE)));
 }
 

@@ -32,9 +32,9 @@ export const lightColors = {
     neutral: { fill: '#EDF1F7', mark: '#5E5E5E', text: '#474D59' },
   },
   map: {
-    ground: '#EDF0F5',
+    ground: '#EEF1F4',
     /** The ground, seen through. */
-    veil: 'rgba(237, 240, 245, 0.8)',
+    veil: 'rgba(238, 241, 244, 0.8)',
     chosen: '#3F6FF3',
     chosenEdge: '#2348B5',
     other: '#B4C4EE',

@@ -1,9 +1,9 @@
-import { clamp, METRES_PER_LAT, metresPerLng, type Vertex } from '@bjnav/core/geo';
+import { CENTRAL_BEIJING, clamp, METRES_PER_LAT, metresPerLng, type Vertex } from '@bjnav/core/geo';
 import { MAX_TILE_ZOOM, TILE_POINTS } from '@bjnav/core/tiles';
 import { cleanNames } from '../import/names';
 import type { MapFeature } from '../pack';
 import type { Name, Shape } from './basemap';
-import { areaKind, boundaryKind, labelKind, lineKind, type Match } from './featureKinds';
+import { areaKind, boundaryKind, isUnseen, labelKind, lineKind, type Match } from './featureKinds';
 import { shortPieces } from './shortPieces';
 import type { ShapeKind } from './shapeStyles';
 
@@ -65,7 +65,7 @@ const linesOf = (match: Match<ShapeKind> | undefined, lines: Vertex[][]): Shape[
 export function featureShapes({ tags, geometry }: MapFeature): Shape[] {
   if (geometry.kind === 'point') return [];
   if (geometry.kind === 'line') {
-    if (tags.tunnel && tags.tunnel !== 'no') return [];
+    if (isUnseen(tags)) return [];
     const match = lineKind(tags);
     if (match?.kind !== 'rail') return linesOf(match, [geometry.line]);
     const layers = tags.service ? [{ ...match, minZoom: 15 }] : [match, SLEEPERS];
@@ -84,6 +84,8 @@ export function featureNames({ tags, geometry }: MapFeature): Name[] {
   const { kind, minZoom, maxZoom = MAX_TILE_ZOOM } = match;
   const { name } = cleanNames(tags);
   const text = kind === 'railStation' ? name.replace(/(?<!站|楼)$/, '站') : name;
+  // OSM puts the city at its government's seat, out in Tongzhou.
+  if (kind === 'city') return [{ kind, text, minZoom, maxZoom, parts: [[[CENTRAL_BEIJING.lat, CENTRAL_BEIJING.lng]]] }];
   if (geometry.kind !== 'area') {
     return [{ kind, text, minZoom, maxZoom, parts: [geometry.kind === 'line' ? geometry.line : [geometry.at]] }];
   }

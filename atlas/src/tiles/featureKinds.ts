@@ -77,14 +77,17 @@ const plainLabelKind = matcher<LabelKind>([
 /** Zoning labels, and things planned, closed or covered over. */
 const NOT_THERE = /用地$|规划中|^规划|预留|在建|停用|废弃|已盖板|暗[渠沟]/;
 
+export const isUnseen = ({ name = '', tunnel = 'no' }: Tags): boolean => tunnel !== 'no' || NOT_THERE.test(name);
+
 /** OSM's tags do not tell the capital from a district, nor a terminus from a goods yard. Their names do. */
 export function labelKind(tags: Tags): Match<LabelKind> | undefined {
-  if (!tags.name || NOT_THERE.test(tags.name)) return undefined;
+  if (!tags.name || isUnseen(tags)) return undefined;
+  const isStation = tags.railway === 'station' || tags.public_transport === 'station';
   const match = plainLabelKind(tags);
   if (match?.kind === 'landmark' && tags.wikipedia) return { ...match, minZoom: 14 };
   if (match?.kind === 'district' && /^北京市?$/.test(tags.name)) return { kind: 'city', minZoom: 7, maxZoom: 10 };
   if (match?.kind === 'airport' && tags.name.endsWith('国际机场')) return { kind: 'airport', minZoom: 10 };
-  if (match?.kind === 'railStation' && tags.station && tags.station !== 'train') return { kind: 'subway', minZoom: 14 };
-  if (match?.kind === 'railStation' && /^北京.{0,2}站?$/.test(tags.name)) return { ...match, minZoom: 12 };
+  if (isStation && tags.station && tags.station !== 'train') return { kind: 'subway', minZoom: 14 };
+  if (isStation && /^北京.{0,2}站?$/.test(tags.name)) return { kind: 'railStation', minZoom: 12 };
   return match;
 }

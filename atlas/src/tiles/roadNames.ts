@@ -75,3 +75,6 @@ function interchanges(roads: RoadGraph): Name[] {
     })),
   );
 }
+
+export const roadNames = (roads: RoadGraph): Name[] =>
+  [rings, streets, routeNumbers, interchanges].flatMap((find) => find(roads));

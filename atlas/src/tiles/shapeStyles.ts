@@ -1,7 +1,7 @@
 import { interpolate } from '@bjnav/core/geo';
 
 // The map stays pale and keeps off strong blue, red and amber, which belong to the route drawn over it.
-export const LAND = '#EDF0F5';
+export const LAND = '#EEF1F4';
 export const ONE_WAY_ARROW = '#A9B2C2';
 const WATER = '#B9D9F3';
 
