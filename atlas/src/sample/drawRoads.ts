@@ -1,6 +1,7 @@
-import { bearing, headingAt, moveBy, positionAt, project, toLatLng, turnAngle, type Vertex } from '@bjnav/core/geo';
+import { headingAt, measureLine, positionAt, project, turnAngle, type Vertex } from '@bjnav/core/geo';
 import type { Tags } from '../pack';
 import { LineIndex } from '../zones/lineIndex';
+import { shiftRight } from '../zones/shiftLine';
 import { SAMPLE_EXPRESSWAYS, SAMPLE_RINGS, SAMPLE_STREETS } from './roadTable';
 import { junctionOn, readShape, type Sketch, type Stroke } from './sketch';
 
@@ -17,12 +18,10 @@ interface Crossing {
   toRight: boolean;
 }
 
-function moved(from: Vertex, heading: number, metres: number): Vertex {
-  const { lat, lng } = moveBy(toLatLng(from), heading, metres);
+function towards(from: Vertex, to: Vertex, metres: number): Vertex {
+  const { lat, lng } = positionAt(measureLine([from, to]), metres);
   return [lat, lng];
 }
-
-const headingOf = (from: Vertex, to: Vertex): number => bearing(toLatLng(from), toLatLng(to));
 
 const curve = (from: Vertex, corner: Vertex, to: Vertex): Vertex[] =>
   [0, 0.25, 0.5, 0.75, 1].map(
@@ -32,18 +31,13 @@ const curve = (from: Vertex, corner: Vertex, to: Vertex): Vertex[] =>
 
 /** One carriageway of a divided road: to the right of its middle, with rounded corners. */
 function carriageway(middle: Vertex[], closed: boolean): Vertex[] {
-  const neighbours = (line: Vertex[], i: number): Vertex[] =>
-    [i - 1, i + 1].map((j) => (closed ? line[(j + line.length) % line.length] : (line[j] ?? line[i])));
   const rounded = middle.flatMap((corner, i) => {
-    if (neighbours(middle, i).includes(corner)) return [corner];
-    const [from, to] = neighbours(middle, i).map((other) => moved(corner, headingOf(corner, other), CORNER_M));
+    if (!closed && (i === 0 || i === middle.length - 1)) return [corner];
+    const neighbours = [i - 1, i + 1].map((j) => middle[(j + middle.length) % middle.length]);
+    const [from, to] = neighbours.map((other) => towards(corner, other, CORNER_M));
     return curve(from, corner, to);
   });
-  const shape = rounded.map((vertex, i) => {
-    const [before, after] = neighbours(rounded, i);
-    return moved(vertex, headingOf(before, after) + 90, HALF_MEDIAN_M);
-  });
-  return closed ? [...shape, shape[0]] : shape;
+  return shiftRight(closed ? [...rounded, rounded[0]] : rounded, HALF_MEDIAN_M);
 }
 
 function crossingsOf({ line: first }: Stroke, { line: second }: Stroke): Crossing[] {

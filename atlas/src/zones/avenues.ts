@@ -1,4 +1,4 @@
-import { interpolate, type Vertex } from '@bjnav/core/geo';
+import { interpolate, METRES_PER_LAT, type Vertex } from '@bjnav/core/geo';
 import type { AVENUES } from '@bjnav/core/rules';
 import type { Segment } from '../import/segments';
 import { LineIndex } from './lineIndex';
@@ -37,10 +37,10 @@ export function traceAvenue(segments: readonly Segment[], avenue: Avenue): Verte
   return lngs.map((lng) => [interpolate(knownLngs, knownLats, lng), lng]);
 }
 
-/** Short lines across both ends of an avenue. */
-export function endsOf(middle: readonly Vertex[]): Vertex[][] {
-  return [middle[0], middle[middle.length - 1]].map(([lat, lng]) => [
-    [lat - 0.0005, lng],
-    [lat + 0.0005, lng],
-  ]);
+/** An outline round the avenue, with room to spare at its sides and none at its ends. */
+export function corridorOf(middle: readonly Vertex[]): Vertex[] {
+  const side = (sign: number): Vertex[] =>
+    middle.map(([lat, lng]) => [lat + (sign * 1.5 * AVENUE_HALF_WIDTH_M) / METRES_PER_LAT, lng]);
+  const north = side(1);
+  return [...north, ...side(-1).reverse(), north[0]];
 }

@@ -1,14 +1,14 @@
 import { measureLine, sliceLine, type Vertex } from '@bjnav/core/geo';
 import type { Junction, Segment } from '../import/segments';
 import { UNITS_PER_DEGREE } from '../pack';
-import type { LineIndex } from './lineIndex';
+import { LineIndex, type Lines } from './lineIndex';
+import { SegmentFinder } from './segmentFinder';
 
 const SHORTEST_PIECE_M = 1;
 
 const stored = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
-/** Cuts a segment wherever it crosses a border, so that each piece lies on one side. */
-export function cutAtBorders(segment: Segment, borders: LineIndex): Segment[] {
+function cut(segment: Segment, borders: LineIndex): Segment[] {
   const { shape } = segment;
   const crossings = shape.slice(1).map((to, i) => borders.crossings(shape[i], to));
   if (crossings.every((shares) => shares.length === 0)) return [segment];
@@ -30,4 +30,13 @@ export function cutAtBorders(segment: Segment, borders: LineIndex): Segment[] {
       .map(([lat, lng]): Vertex => [stored(lat), stored(lng)])
       .filter(([lat, lng], j, all) => lat !== all[j - 1]?.[0] || lng !== all[j - 1][1]),
   }));
+}
+
+/** Cuts segments wherever they cross a border, so that each piece lies on one side. */
+export function cutAtBorders(segments: readonly Segment[], borders: Lines): { whole: Segment; piece: Segment }[] {
+  const nearBorders = new SegmentFinder(segments).near(borders, 0);
+  let index: LineIndex | undefined;
+  return segments.flatMap((whole, i) =>
+    (nearBorders.has(i) ? cut(whole, (index ??= new LineIndex(borders))) : [whole]).map((piece) => ({ whole, piece })),
+  );
 }

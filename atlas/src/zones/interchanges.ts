@@ -17,8 +17,10 @@ import { shortestPath } from './shortestPath';
 /** How far an interchange reaches inside the ring, and how far a car may drive through it. */
 const MAX_DEPTH_M = 650;
 const MAX_PASSAGE_M = 2500;
-/** A longer one-way road off the ring is a service road, even when nothing else feeds it. */
-const MAX_UNTAGGED_RAMP_M = 700;
+/** A road off the ring that runs further than this beside it, or with no link tag, is a service road. */
+const MAX_DOUBTFUL_RAMP_M = 800;
+/** A cloverleaf's weaving lane also carries other traffic beside the ring. A longer road that does is a service road. */
+const MAX_WEAVE_M = 400;
 const STRAIGHT_DEGREES = 45;
 const U_TURN_DEGREES = 145;
 
@@ -50,17 +52,17 @@ const branchesOff = ({ roads, on }: RingRoads, flows: Flow): number[] =>
 
 /** One-way roads whose traffic all comes from the ring, or all goes to it. Many are not tagged as links. */
 export function dedicatedRamps(ring: RingRoads): Set<number> {
-  const { roads, on } = ring;
+  const { roads, on, alongside } = ring;
   const ramps = new Set<number>();
   for (const flows of flowsOf(roads)) {
-    const follow = (edge: number, untaggedM: number): void => {
+    const follow = (edge: number, doubtfulM: number): void => {
       const segment = segmentOf(edge);
-      if (!hasFlag(roads, edge, RoadFlag.link)) untaggedM += roads.lengthM[segment];
-      if (on.has(segment) || untaggedM > MAX_UNTAGGED_RAMP_M) return;
+      if (!hasFlag(roads, edge, RoadFlag.link) || alongside.has(segment)) doubtfulM += roads.lengthM[segment];
+      if (on.has(segment) || doubtfulM > MAX_DOUBTFUL_RAMP_M) return;
       if (!hasFlag(roads, edge, RoadFlag.oneWay) || hasFlag(roads, edge, RoadFlag.sideRoad)) return;
       ramps.add(segment);
       const others = nextEdges(roads, edge);
-      if (!others.some((other) => flows(reverseOf(other)))) others.forEach((next) => follow(next, untaggedM));
+      if (!others.some((other) => flows(reverseOf(other)))) others.forEach((next) => follow(next, doubtfulM));
     };
     for (const edge of branchesOff(ring, flows)) follow(edge, 0);
   }
@@ -97,7 +99,7 @@ function crossingRoads(ring: RingRoads): Set<number> {
  * and the crossing road alone. An exit that needs a service road, a side street or a U-turn has none.
  */
 export function waysToOutside(ring: RingRoads, ramps: Set<number>): Set<number> {
-  const { roads, on, inside } = ring;
+  const { roads, on, inside, alongside } = ring;
   const crossing = crossingRoads(ring);
   const isInterchange = (edge: number): boolean => {
     if (crossing.has(edge)) return true;
@@ -111,11 +113,13 @@ export function waysToOutside(ring: RingRoads, ramps: Set<number>): Set<number> 
       if (!flows(edge) || on.has(segmentOf(edge)) || turnBetween(roads, previous, edge) > U_TURN_DEGREES)
         return Infinity;
       if (isOutsideRoad(edge)) return 0;
-      return isInterchange(edge) ? roads.lengthM[segmentOf(edge)] : Infinity;
+      const segment = segmentOf(edge);
+      const weight = alongside.has(segment) && !ramps.has(segment) ? MAX_PASSAGE_M / MAX_WEAVE_M : 1;
+      return isInterchange(edge) ? weight * roads.lengthM[segment] : Infinity;
     };
     const search = { costOf, isGoal: isOutsideRoad, maxCost: MAX_PASSAGE_M };
     return branchesOff(ring, flows)
-      .filter(isInterchange)
+      .filter((first) => ramps.has(segmentOf(first)) || (isInterchange(first) && !alongside.has(segmentOf(first))))
       .flatMap((first) => shortestPath(roads, first, search)?.edges.slice(0, -1) ?? []);
   });
   return new Set(passages.map(segmentOf));

@@ -1,6 +1,7 @@
 import { clamp, METRES_PER_LAT, metresPerLng, type Vertex } from '@bjnav/core/geo';
 import Flatbush from 'flatbush';
 
+export type Lines = readonly (readonly Vertex[])[];
 type Step = [from: Vertex, to: Vertex];
 
 /** Lines that can be asked quickly what crosses them, what lies near them and, when closed, what they enclose. */
@@ -8,7 +9,7 @@ export class LineIndex {
   private readonly steps: Step[];
   private readonly boxes: Flatbush;
 
-  constructor(lines: readonly (readonly Vertex[])[]) {
+  constructor(lines: Lines) {
     this.steps = lines.flatMap((line) => line.slice(1).map((to, i): Step => [line[i], to]));
     this.boxes = new Flatbush(this.steps.length);
     for (const [from, to] of this.steps) this.boxes.add(...boxOf(from, to));
@@ -16,7 +17,6 @@ export class LineIndex {
   }
 
   encloses([lat, lng]: Vertex): boolean {
-    if (lng < this.boxes.minX) return false;
     let inside = false;
     for (const step of this.boxes.search(lng, lat, this.boxes.maxX, lat)) {
       const [a, b] = this.steps[step];

@@ -1,30 +1,32 @@
-import { RoadFlag, type RoadGraph } from '../pack';
-import { runsAlongside } from './alongside';
+import { RoadClass, RoadFlag, type RoadGraph } from '../pack';
 import { dedicatedRamps, waysToOutside } from './interchanges';
 import { LineIndex } from './lineIndex';
-import type { SegmentPicker } from './segmentPicker';
+import type { SegmentFinder } from './segmentFinder';
 import type { TracedRing } from './traceRing';
 
-const SERVICE_ROAD_REACH_M = 60;
+export const SERVICE_ROAD_REACH_M = 60;
 
-export type RingParts = Record<'on' | 'inside' | 'ramp' | 'service', Iterable<number>>;
+/** `sideRoads` are the service roads that a driver would call the ring's 辅路. */
+export type RingParts = Record<'on' | 'inside' | 'ramp' | 'service' | 'sideRoads', Iterable<number>>;
 
 /** Sorts the segments on and round a ring into its parts. `on` holds those of its two loops. */
 export function ringParts(
   roads: RoadGraph,
-  pick: SegmentPicker,
+  find: SegmentFinder,
   { outer, inner }: TracedRing,
   on: Set<number>,
 ): RingParts {
-  const outline = new LineIndex([outer.outline]);
-  const carriageways = new LineIndex([outer.outline, inner.outline]);
-  const inside = new Set(pick((segment, middle) => !on.has(segment) && outline.encloses(middle)));
-  const alongside = new Set(
-    pick((segment) => !on.has(segment) && runsAlongside(roads, segment, carriageways, SERVICE_ROAD_REACH_M)),
-  );
+  const offTheRing = (segments: number[]): Set<number> => new Set(segments.filter((segment) => !on.has(segment)));
+  const inside = offTheRing(find.inside([outer.outline]));
+  const alongside = offTheRing(find.alongside([outer.outline, inner.outline], SERVICE_ROAD_REACH_M));
 
-  const ring = { roads, outline, on, inside, alongside };
+  const ring = { roads, outline: new LineIndex([outer.outline]), on, inside, alongside };
   const ramps = dedicatedRamps(ring);
-  const service = [...alongside].filter((segment) => !(ramps.has(segment) && roads.flags[segment] & RoadFlag.link));
-  return { on, inside, service, ramp: waysToOutside(ring, ramps) };
+  const isLink = (segment: number): boolean => (roads.flags[segment] & RoadFlag.link) !== 0;
+  const service = [...alongside].filter((segment) => !(ramps.has(segment) && isLink(segment)));
+  const sideRoads = service.filter(
+    (segment) =>
+      roads.flags[segment] & RoadFlag.oneWay && !isLink(segment) && roads.roadClass[segment] > RoadClass.trunk,
+  );
+  return { on, inside, service, sideRoads, ramp: waysToOutside(ring, ramps) };
 }

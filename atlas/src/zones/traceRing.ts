@@ -1,6 +1,7 @@
 import { CENTRAL_BEIJING, distanceM, type Vertex } from '@bjnav/core/geo';
 import { ringName } from '@bjnav/core/phrases';
 import { type Ring, RINGS } from '@bjnav/core/rules';
+import { packRoads } from '../import/packRoads';
 import type { RoadTraits } from '../import/roadTags';
 import type { Segment } from '../import/segments';
 import { edgeShape, endNode, nodePosition, RoadClass, RoadFlag, type RoadGraph, segmentOf, startNode } from '../pack';
@@ -36,10 +37,11 @@ function ringNamedBy({ name, ref }: RoadTraits): Ring | undefined {
   return RINGS.find((ring) => named === ringName(ring).zh || ref === KNOWN[ring].ref);
 }
 
+const mayBeCarriageway = ({ flags, roadClass }: RoadTraits): boolean =>
+  roadClass <= RoadClass.primary && (flags & (RoadFlag.oneWay | RoadFlag.sideRoad)) === RoadFlag.oneWay;
+
 /** How unlike a carriageway of the ring a road is, as a cost for each metre. Names alone do not close a ring. */
 function unlikeness(road: RoadTraits, ring: Ring): number {
-  if (!(road.flags & RoadFlag.oneWay) || road.flags & RoadFlag.sideRoad || road.roadClass > RoadClass.primary)
-    return Infinity;
   const named = ringNamedBy(road) === ring;
   if (road.roadClass === RoadClass.primary) return named ? 6 : Infinity;
   return (named ? 1 : 2) * (road.flags & RoadFlag.link ? 3 : 1);
@@ -82,9 +84,13 @@ function traceLoop(segments: readonly Segment[], roads: RoadGraph, ring: Ring, c
   };
 }
 
-/** Null unless both carriageways close at about the ring's known length. */
-export function traceRing(segments: readonly Segment[], roads: RoadGraph, ring: Ring): TracedRing | null {
-  const outer = traceLoop(segments, roads, ring, false);
-  const inner = traceLoop(segments, roads, ring, true);
-  return outer && inner && { ring, outer, inner };
+/** The tracer gives null unless both carriageways close at about the ring's known length. */
+export function ringTracer(all: readonly Segment[]): (ring: Ring) => TracedRing | null {
+  const segments = all.filter(({ road }) => mayBeCarriageway(road));
+  const roads = packRoads(segments);
+  return (ring) => {
+    const outer = traceLoop(segments, roads, ring, false);
+    const inner = traceLoop(segments, roads, ring, true);
+    return outer && inner && { ring, outer, inner };
+  };
 }
