@@ -17,46 +17,46 @@ INSERT INTO "points" VALUES ('rules:rotation:2026-12-28', 'rules', '{"id":"rules
 INSERT INTO "points" VALUES ('rules:rotation:unpublished', 'rules', '{"id":"rules:rotation:unpublished","source":"rules","title":"新一轮限行尾号尚未公布","titleEn":"The next tail-number rotation is not published yet","rule":"现有的尾号轮换表到2027年3月28日为止。此后的限行尾号请查询北京交管部门的通告。","ruleEn":"The rotation on record ends on 28 Mar 2027. Check the traffic authority''s notices for the tails after that.","lat":39.9075,"lng":116.3913,"activeHours":null,"appliesTo":[],"validFrom":"2027-03-29","validTo":null,"ruleId":null,"direction":null,"kind":"notice"}', 1799200800003);
 
 CREATE TABLE "users" ("uid" text not null primary key, "email" text not null unique, "password_hash" text not null, "nickname" text not null, "created_at" bigint not null, "deletion_requested_at" bigint);
-INSERT INTO "users" VALUES ('1ab93cac-9d82-434b-8477-b6b2721df035', 'owner@example.com', '$argon2id$v=19$m=19456,t=2,p=1$p1I0duZ4tBjVubZ5vslRvw$MjQwiAvLn/jIwD9gtAD2FkS8B1NgLflAD65/JFCcADg', '车友6151', 1799200800000, null);
-INSERT INTO "users" VALUES ('bd2e225f-0f6a-438b-9c42-4d9994439440', 'leaving@example.com', '$argon2id$v=19$m=19456,t=2,p=1$GAAtLVmR+Q9/3bYCB7eEew$jhx34Nwo9gBYebBfUBDMACg8agmf8GUq/qUF83UTYVc', '车友8349', 1799200800000, 1799200800000);
+INSERT INTO "users" VALUES ('350cb768-056c-4d78-996f-66a08774f24f', 'owner@example.com', '$argon2id$v=19$m=19456,t=2,p=1$mSUF8wtnmZOMDRN+8RCFNg$JBFKsMx50h39sBjMec8LdydGMYEJeG8Xng8BMqYBXNk', '车友5762', 1799200800000, null);
+INSERT INTO "users" VALUES ('e5ea3231-a60b-4f3e-997d-8fb1524597cd', 'leaving@example.com', '$argon2id$v=19$m=19456,t=2,p=1$9OcY8KfyzzXAnOtXiOpjmg$1bV2xWGe3zcaAPzS5K8MtY1C3FsWJ9S6MrjhCNUAECc', '车友2307', 1799200800000, 1799200800000);
 
 CREATE TABLE "sessions" ("token_hash" text not null primary key, "uid" text not null references "users" ("uid") on delete cascade, "expires_at" bigint not null);
-INSERT INTO "sessions" VALUES ('c0461eca457fbe554bea88b45f59932a303ca34f1ddeb42126ccf8ae6bba9942', '1ab93cac-9d82-434b-8477-b6b2721df035', 1806976800000);
-INSERT INTO "sessions" VALUES ('1fdc1f69a1cbd8d5fd0402bcc4e46a5b5474791ec64915f37b9f5b1d9d67981e', 'bd2e225f-0f6a-438b-9c42-4d9994439440', 1806976800000);
+INSERT INTO "sessions" VALUES ('62449f04e7dce4d1cb8fadcb8dc92c8332942386c7cd6d98a62ab9f64448ce47', '350cb768-056c-4d78-996f-66a08774f24f', 1806976800000);
+INSERT INTO "sessions" VALUES ('e39b0f1ab86f5ed8184c51cb1f6cdfa7074c60429bed60cc3ec4d6b0dbc2941e', 'e5ea3231-a60b-4f3e-997d-8fb1524597cd', 1806976800000);
 CREATE INDEX "sessions_by_user" on "sessions" ("uid");
 
 CREATE TABLE "reset_codes" ("code_hash" text not null primary key, "uid" text not null references "users" ("uid") on delete cascade, "expires_at" bigint not null);
 
 CREATE TABLE "quotas" ("key_hash" text not null primary key, "used" integer not null, "expires_at" bigint not null);
 INSERT INTO "quotas" VALUES ('206e1ac77465e9b3ffa064a04085082668565e684ebe78daac952ee6b5862c45', 2, 1799204400000);
-INSERT INTO "quotas" VALUES ('74a3b854c0456c0215cf47efb6176d0f9b7fd8d99a31b209bc6eba4ed00d9b26', 1, 1799204400000);
-INSERT INTO "quotas" VALUES ('8c3275ac722476ca002bf6f3c0d2056c3720c51922c4358f1cece207d375d65d', 1, 1799204400000);
-INSERT INTO "quotas" VALUES ('fcc50bb3bee26278dacf89878aa394997266089f14a8fb994ff38b3e510932c0', 1, 1799204400000);
+INSERT INTO "quotas" VALUES ('5af8285fdd2c88369ac9ecd5b01658aa887204e916180ab16cac18db6f2e7c6f', 1, 1799204400000);
+INSERT INTO "quotas" VALUES ('1580767c0e7ddcc0248512ea16ebc5d91d3bd90f8f802e7177cc1e6235202b5d', 1, 1799204400000);
+INSERT INTO "quotas" VALUES ('763814b6affd991e32fd784af68438650eec0762f46f43d77ba8a5b28eb20d85', 1, 1799204400000);
 
 CREATE TABLE "vehicles" ("owner_id" text not null references "users" ("uid") on delete cascade, "id" text not null, "plate" text not null, "plate_type" text not null, "energy" text not null, "nonlocal" integer not null, "truck" integer not null, "created_at" bigint not null, constraint "vehicles_key" primary key ("owner_id", "id"), constraint "vehicles_plate_once" unique ("owner_id", "plate"));
-INSERT INTO "vehicles" VALUES ('1ab93cac-9d82-434b-8477-b6b2721df035', '99027674-4a81-45a7-98e4-9f0733d1e95b', '冀A12345', 'smallBlue', 'fuel', 1, 0, 1799200800000);
-INSERT INTO "vehicles" VALUES ('1ab93cac-9d82-434b-8477-b6b2721df035', 'fea02855-20be-46da-a34e-e45a36c66ac1', '京A54321', 'smallBlue', 'fuel', 0, 0, 1799200800000);
+INSERT INTO "vehicles" VALUES ('350cb768-056c-4d78-996f-66a08774f24f', '33fe36ad-74eb-4779-b237-6f85f485a925', '冀A12345', 'smallBlue', 'fuel', 1, 0, 1799200800000);
+INSERT INTO "vehicles" VALUES ('350cb768-056c-4d78-996f-66a08774f24f', '34364223-ddbb-4fb8-a419-0db56aaf1c78', '京A54321', 'smallBlue', 'fuel', 0, 0, 1799200800000);
 
 CREATE TABLE "handoffs" ("uid" text not null primary key references "users" ("uid") on delete cascade, "state_hash" text not null, "return_url" text not null, "expires_at" bigint not null);
 
 CREATE TABLE "official_links" ("uid" text not null primary key references "users" ("uid") on delete cascade, "access_token" text not null, "expires_at" bigint not null);
-INSERT INTO "official_links" VALUES ('1ab93cac-9d82-434b-8477-b6b2721df035', '16s2QS3Op8rHhLvhRq2gMvHZGaKcoBubfh7tfDva5u8', 1801792800000);
+INSERT INTO "official_links" VALUES ('350cb768-056c-4d78-996f-66a08774f24f', 'M8l0cVNWMQDSD508cuAZ7NG3kuajs4MJuYiB5aSK-o4', 1801792800000);
 
 CREATE TABLE "applications" ("id" text not null primary key, "uid" text not null references "users" ("uid") on delete cascade, "request_id" text not null, "duplicate_key" text, "vehicle_id" text not null, "plate" text not null, "permit_type" text not null, "requested_start" text not null, "days" integer not null, "simulated" integer not null, "status" text not null, "note" text, "official_ref" text, "valid_from" text, "valid_to" text, "history" text not null, "created_at" bigint not null, "last_checked_at" bigint not null, "next_check_at" bigint, "give_up_at" bigint not null, "unannounced" integer not null, "reminder_enabled" integer not null, "reminder_lead_days" integer not null, constraint "applications_request_once" unique ("uid", "request_id"), constraint "applications_asked_once" unique ("uid", "duplicate_key"));
-INSERT INTO "applications" VALUES ('3cb292b2-f383-411d-8472-37b69d81982c', '1ab93cac-9d82-434b-8477-b6b2721df035', 'b25c3ff1-269f-4a9b-afbf-2beb8cd3b99a', '冀A12345 withinSixRing 2027-01-06 7', '99027674-4a81-45a7-98e4-9f0733d1e95b', '冀A12345', 'withinSixRing', '2027-01-06', 7, 1, 'approved', null, 'SIMULATED-6C2229A66E41', '2027-01-06', '2027-01-12', '[{"status":"submitted","at":"2027-01-06T02:00:00.000Z"},{"status":"reviewing","at":"2027-01-06T02:00:00.000Z"},{"status":"approved","at":"2027-01-06T02:00:00.000Z"}]', 1799200800000, 1799200800000, null, 1799805600000, 1, 1, 2);
+INSERT INTO "applications" VALUES ('b1b3d8df-e911-49e1-abe7-6195490421d3', '350cb768-056c-4d78-996f-66a08774f24f', '1737a387-42ff-4033-a8db-3c6e79be0037', '冀A12345 withinSixRing 2027-01-06 7', '33fe36ad-74eb-4779-b237-6f85f485a925', '冀A12345', 'withinSixRing', '2027-01-06', 7, 1, 'approved', null, 'SIMULATED-BA5F67F87300', '2027-01-06', '2027-01-12', '[{"status":"submitted","at":"2027-01-06T02:00:00.000Z"},{"status":"reviewing","at":"2027-01-06T02:00:00.000Z"},{"status":"approved","at":"2027-01-06T02:00:00.000Z"}]', 1799200800000, 1799200800000, null, 1799805600000, 1, 1, 2);
 CREATE INDEX "applications_by_next_check" on "applications" ("next_check_at");
 
 CREATE TABLE "comments" ("id" text not null primary key, "point_id" text not null, "uid" text not null references "users" ("uid") on delete cascade, "text" text not null, "created_at" bigint not null);
-INSERT INTO "comments" VALUES ('297ec4b4-f8b6-40fd-95a9-91503048d41c', 'example-1', '1ab93cac-9d82-434b-8477-b6b2721df035', '路口有标志 👍 It''s signed', 1799200800000);
+INSERT INTO "comments" VALUES ('da55e0a2-67a4-43f8-b191-6dcbbe52437b', 'example-1', '350cb768-056c-4d78-996f-66a08774f24f', '路口有标志 👍 It''s signed', 1799200800000);
 CREATE INDEX "comments_by_point" on "comments" ("point_id", "created_at", "id");
-CREATE INDEX "comments_by_user" on "comments" ("uid");
+CREATE INDEX "comments_by_user" on "comments" ("uid", "point_id", "created_at", "id");
 
 CREATE TABLE "feedback" ("id" text not null primary key, "uid" text not null references "users" ("uid") on delete cascade, "category" text not null, "text" text not null, "point_id" text, "created_at" bigint not null);
-INSERT INTO "feedback" VALUES ('b63bce94-8feb-4f15-9655-408d71464124', '1ab93cac-9d82-434b-8477-b6b2721df035', 'data', '这个摄像头已经拆除了，请更新。', 'example-2', 1799200800000);
+INSERT INTO "feedback" VALUES ('e59061ff-8a02-4924-ac18-bd7ca7aec3c7', '350cb768-056c-4d78-996f-66a08774f24f', 'data', '这个摄像头已经拆除了，请更新。', 'example-2', 1799200800000);
 CREATE INDEX "feedback_by_user" on "feedback" ("uid");
 
 CREATE TABLE "stand_in_grants" ("token_hash" text not null primary key, "expires_at" bigint not null);
-INSERT INTO "stand_in_grants" VALUES ('e5c058c994ee4713e83f0049f2c7008f20fbd32609552cd83be29c74d4692577', 1801792800000);
+INSERT INTO "stand_in_grants" VALUES ('ffc1a0420418e801385c05582bdbe166d1a76acf74ee68a7953dfa07cc2fa56e', 1801792800000);
 
-CREATE TABLE "stand_in_filings" ("ref" text not null primary key, "application_id" text not null references "applications" ("id") on delete cascade, "status" text not null, "valid_from" text not null, "valid_to" text not null);
-INSERT INTO "stand_in_filings" VALUES ('SIMULATED-6C2229A66E41', '3cb292b2-f383-411d-8472-37b69d81982c', 'approved', '2027-01-06', '2027-01-12');
+CREATE TABLE "stand_in_filings" ("ref" text not null primary key, "application_id" text not null unique references "applications" ("id") on delete cascade, "status" text not null, "valid_from" text not null, "valid_to" text not null);
+INSERT INTO "stand_in_filings" VALUES ('SIMULATED-BA5F67F87300', 'b1b3d8df-e911-49e1-abe7-6195490421d3', 'approved', '2027-01-06', '2027-01-12');
