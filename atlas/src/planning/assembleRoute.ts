@@ -72,7 +72,7 @@ export function assembleRoute(
     departMs + 1000 * durationS + SCHEDULE_AFTER_ARRIVAL_MS,
   );
   const stretches = withLastExits(journey, course, schedule);
-  const points = pointsAlong(line, timeline, setting.points, occasion);
+  const points = pointsAlong(line, candidate, setting.points, occasion);
   const broken = [...new Set(judgement.violations.map(({ ruleId }) => ruleId))];
   const pointIds = points.filter(({ point }) => !broken.includes(point.ruleId ?? '')).map(({ point }) => point.id);
   const hash = createHash('sha256')

@@ -3,8 +3,8 @@ import { timePath } from '../routing';
 import type { Course, Journey, Stance } from './journey';
 import { isShunned, type Occasion } from './occasion';
 
-/** How many times over time under a broken rule counts. */
-export const BAN_WEIGHT = 6;
+/** How many times over time under a broken rule counts. Each further rule adds as much again. */
+export const BAN_WEIGHT = 5;
 
 /** A course as judged at its passing times. */
 export interface Candidate {
@@ -33,13 +33,8 @@ function standingOf(met: Encounter[]): number {
   return 4 * broken + 2 * Number(inDoubt) + Number(met.some(({ closure }) => closure.kind === 'caveat'));
 }
 
-function extraSeconds(weighted: Encounter[]): number {
-  const moments = weighted.flatMap(({ enterMs, leaveMs }) => [enterMs, leaveMs]).sort((a, b) => a - b);
-  return moments.slice(1).reduce((sum, toMs, i) => {
-    const rules = weighted.filter(({ enterMs, leaveMs }) => enterMs <= moments[i] && toMs <= leaveMs).length;
-    return sum + ((BAN_WEIGHT ** rules - 1) * (toMs - moments[i])) / 1000;
-  }, 0);
-}
+const secondsUnderRules = (met: Encounter[]): number =>
+  met.filter(isWeighted).reduce((sum, { enterMs, leaveMs }) => sum + (leaveMs - enterMs) / 1000, 0);
 
 export function judgeCourse({ router }: Journey, course: Course, stance: Stance, occasion: Occasion): Candidate {
   const { path, alongM, stretches } = course;
@@ -55,7 +50,7 @@ export function judgeCourse({ router }: Journey, course: Course, stance: Stance,
     judgement: judgeTrip(trip, occasion.doubts),
     met,
     standing: standingOf(met),
-    weightedS: durationS + extraSeconds(met.filter(isWeighted)),
+    weightedS: durationS + (BAN_WEIGHT - 1) * secondsUnderRules(met),
   };
 }
 

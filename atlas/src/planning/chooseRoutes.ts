@@ -1,4 +1,4 @@
-import { CLOSED } from '../routing';
+import { CLOSED, MOST_ROUTES } from '../routing';
 import { bestFirst, type Candidate, judgeCourse } from './candidate';
 import { barriersInForce } from './closeSearchJudge';
 import type { Journey } from './journey';
@@ -6,6 +6,15 @@ import { liesIn } from './mappedZones';
 import type { Occasion } from './occasion';
 
 const SLOWEST_ALTERNATIVE = 1.4;
+
+/** The least restricted way may be far longer than the direct one, which the driver should then see beside it. */
+function directInstead(journey: Journey, occasion: Occasion, best: Candidate): Candidate | null {
+  if (best.judgement.verdict !== 'restricted') return null;
+  const stance = new Map([...best.stance].filter(([, weight]) => weight === CLOSED));
+  const course = journey.best(stance);
+  const direct = course && judgeCourse(journey, course, stance, occasion);
+  return direct?.standing === best.standing && SLOWEST_ALTERNATIVE * direct.durationS < best.durationS ? direct : null;
+}
 
 /** The best route and up to two others that are as lawful, in the order to offer them. */
 export function chooseRoutes(journey: Journey, occasion: Occasion, best: Candidate): Candidate[] {
@@ -24,9 +33,13 @@ export function chooseRoutes(journey: Journey, occasion: Occasion, best: Candida
   const chosen = [best];
   journey.offerAlternatives(stance, (course) => {
     const other = judgeCourse(journey, course, stance, occasion);
-    const acceptable = other.standing <= best.standing && other.weightedS <= SLOWEST_ALTERNATIVE * best.weightedS;
+    const slowness = Math.max(other.durationS / best.durationS, other.weightedS / best.weightedS);
+    const acceptable = other.standing <= best.standing && slowness <= SLOWEST_ALTERNATIVE;
     if (acceptable) chosen.push(other);
     return acceptable;
   });
-  return chosen.sort(bestFirst).filter(({ standing }) => standing === chosen[0].standing);
+  const offered = chosen.sort(bestFirst).filter(({ standing }) => standing === chosen[0].standing);
+  const direct = directInstead(journey, occasion, offered[0]);
+  if (!direct || offered.some(({ durationS }) => durationS <= direct.durationS)) return offered;
+  return [...offered.slice(0, MOST_ROUTES - 1), direct].sort(bestFirst);
 }

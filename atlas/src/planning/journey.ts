@@ -42,8 +42,9 @@ export class Journey {
       course = path && this.courseOf(path);
       this.searched.set(key, course);
     }
-    if (course && course.lengthM < SAME_PLACE_M) throw new RouteError('same_start_and_end');
-    return course;
+    if (!course || course.lengthM >= SAME_PLACE_M) return course;
+    // Two towns beyond the map may share their nearest way in.
+    throw new RouteError(this.ends.start.beyondMapM + this.ends.end.beyondMapM > 0 ? 'no_route' : 'same_start_and_end');
   }
 
   offerAlternatives(stance: Stance, accept: (course: Course) => boolean): void {
@@ -57,11 +58,10 @@ export class Journey {
     return origins.every(({ states }) => isInside(states[0])) || goals.every(({ state }) => isInside(state));
   }
 
-  /** Weights multiply where barriers overlap, so that a ban within a ban is left as promptly as one alone. */
   private weightsFor(stance: Stance): Weights {
     const weights = this.router.evenWeights();
     for (const [{ region }, weight] of stance) {
-      for (let set = 0; set < region.length; set++) if (region[set]) weights[set] *= weight;
+      for (let set = 0; set < region.length; set++) if (region[set]) weights[set] += weight - 1;
     }
     return weights;
   }

@@ -1,9 +1,10 @@
 import { POINT_REACH_M, type RestrictionPoint, type RoutePoint } from '@bjnav/core/api';
 import { bearing, boundsOf, type MeasuredLine, project, type Projection, toLatLng, turnAngle } from '@bjnav/core/geo';
-import { isPointActive, passingMs, pointBinds, type Timeline } from '@bjnav/core/rules';
+import { isPointActive, passingMs, pointBinds } from '@bjnav/core/rules';
 import { beijingIso } from '@bjnav/core/time';
 import Flatbush from 'flatbush';
 import { covering, eastM, northM } from '../routing';
+import type { Candidate } from './candidate';
 import type { Occasion } from './occasion';
 
 const FACING_DEGREES = 60;
@@ -53,6 +54,13 @@ function findPasses(line: MeasuredLine, { points, tree }: PointIndex): Map<Restr
   return passes;
 }
 
+/** A lawful ramp may pass a zone's entry within reach and never take it. */
+const entersZoneNear = ({ stretches }: Candidate['course'], zoneId: string, alongM: number): boolean =>
+  stretches.some(
+    (stretch) =>
+      stretch.zoneId === zoneId && stretch.fromM - POINT_REACH_M <= alongM && alongM <= stretch.toM + POINT_REACH_M,
+  );
+
 const concern = ({ binds, facesCar }: RoutePoint): number => 2 * Number(binds) + Number(facesCar);
 
 /**
@@ -61,16 +69,18 @@ const concern = ({ binds, facesCar }: RoutePoint): number => 2 * Number(binds) +
  */
 export function pointsAlong(
   line: MeasuredLine,
-  timeline: Timeline,
+  { course, timeline }: Candidate,
   index: PointIndex,
   { rulebook, vehicle }: Occasion,
 ): RoutePoint[] {
   const listed = new Map<RestrictionPoint | string, RoutePoint>();
   for (const [point, passes] of findPasses(line, index)) {
+    const zoneId = rulebook.rules.find(({ id }) => id === point.ruleId)?.zone;
     for (const { alongM, gapM, facesCar } of passes.sort((a, b) => a.gapM - b.gapM)) {
       const atMs = passingMs(timeline, alongM);
       if (!isPointActive(rulebook.calendar, point, atMs)) continue;
-      const binds = vehicle !== null && pointBinds(rulebook, point, vehicle, atMs);
+      const applies = zoneId === undefined || entersZoneNear(course, zoneId, alongM);
+      const binds = applies && vehicle !== null && pointBinds(rulebook, point, vehicle, atMs);
       const found = {
         point,
         alongM: Math.round(alongM),

@@ -6,7 +6,7 @@ import { countHops, countReturns } from './pathFaults';
 import { PlateauFinder } from './plateaus';
 import type { SearchTree } from './searchTree';
 
-const MOST_ROUTES = 3;
+export const MOST_ROUTES = 3;
 
 /** The search widens in rounds, and most trips have their three routes after the first. */
 const ROUNDS = [

@@ -5,7 +5,7 @@ import type { Snap } from './snapper';
 import { STRAIGHT_DEGREES, turnReluctanceS } from './turnCosts';
 import { angleBetween, statesOf } from './turnGraph';
 
-const OTHER_STREET_PENALTY_S = 900;
+const OTHER_STREET_PENALTY_S = 1200;
 const SUDDEN_TURN_PENALTY_S = 900;
 /** The time for the reply to come and its first instruction to be heard and acted on. */
 const REACTION_S = 6;

@@ -2,8 +2,8 @@ import { Tie } from './connectivity';
 import { CostSpreader, FAR } from './costSpreader';
 import type { TurnGraph } from './turnGraph';
 
-/** Two for each landmark. A state's row fills one cache line. */
-export const COLUMNS = 32;
+/** Two for each landmark. More make the search a little narrower and no faster. */
+export const COLUMNS = 16;
 
 /**
  * A row of whole seconds for each state: its cost from each landmark, and `FAR` less its cost to each.

@@ -1,29 +1,27 @@
-import { endNode, type RoadGraph, UNITS_PER_DEGREE } from '../pack/roads';
-import { eastM, northM } from './plane';
+import { endNode, type RoadGraph } from '../pack/roads';
 
-const DIRECTIONS = [0, 45, 90, 135].map((degrees) => (degrees * Math.PI) / 180);
 const STRIPS = 64;
 const SMALLEST_SHARE = 0.3;
 
-/** Cuts the map along straight lines that cross few roads, until no cell has more than `mostNodes`. */
-export function partition(roads: RoadGraph, mostNodes: number): number[][] {
-  const east = Float32Array.from(roads.nodeLng, (lng) => eastM(lng / UNITS_PER_DEGREE));
-  const north = Float32Array.from(roads.nodeLat, (lat) => northM(lat / UNITS_PER_DEGREE));
-  /** By node of the part being cut; -1 for all others. */
-  const strip = new Int8Array(east.length).fill(-1);
+interface Cut {
+  axis: Int32Array;
+  lastStrip: number;
+  crossings: number;
+}
 
-  function layStrips(nodes: number[], direction: number): void {
-    const [cos, sin] = [Math.cos(direction), Math.sin(direction)];
-    let [low, high] = [Infinity, -Infinity];
-    for (const node of nodes) {
-      low = Math.min(low, east[node] * cos + north[node] * sin);
-      high = Math.max(high, east[node] * cos + north[node] * sin);
-    }
-    for (const node of nodes) strip[node] = (STRIPS * (east[node] * cos + north[node] * sin - low)) / (high - low + 1);
+/** Cuts the map along north-south and east-west lines that cross few roads, until no cell has more than `mostNodes`. */
+export function partition(roads: RoadGraph, mostNodes: number): number[][] {
+  /** By node of the part being cut; -1 for all others. */
+  const strip = new Int8Array(roads.nodeLat.length).fill(-1);
+
+  function layStrips(nodes: number[], axis: Int32Array): void {
+    const low = nodes.reduce((least, node) => Math.min(least, axis[node]), Infinity);
+    const high = nodes.reduce((most, node) => Math.max(most, axis[node]), -Infinity);
+    for (const node of nodes) strip[node] = Math.floor((STRIPS * (axis[node] - low)) / (high - low + 1));
   }
 
-  function bestCut(nodes: number[], direction: number): { direction: number; lastStrip: number; crossings: number } {
-    layStrips(nodes, direction);
+  function bestCut(nodes: number[], axis: Int32Array): Cut {
+    layStrips(nodes, axis);
     const sizes = new Int32Array(STRIPS);
     const crossingsGained = new Int32Array(STRIPS);
     for (const node of nodes) {
@@ -33,27 +31,27 @@ export function partition(roads: RoadGraph, mostNodes: number): number[][] {
         if (other >= 0) crossingsGained[strip[node]] += Math.sign(other - strip[node]);
       }
     }
-    let best = { direction, lastStrip: STRIPS / 2, crossings: Infinity };
+    let best = { axis, lastStrip: STRIPS / 2, crossings: Infinity };
     for (let lastStrip = 0, size = 0, crossings = 0; lastStrip < STRIPS; lastStrip++) {
       size += sizes[lastStrip];
       crossings += crossingsGained[lastStrip];
       const balanced = Math.min(size, nodes.length - size) >= SMALLEST_SHARE * nodes.length;
-      if (balanced && crossings < best.crossings) best = { direction, lastStrip, crossings };
+      if (balanced && crossings < best.crossings) best = { axis, lastStrip, crossings };
     }
     return best;
   }
 
   function split(nodes: number[]): number[][] {
     if (nodes.length <= mostNodes) return [nodes];
-    const cut = DIRECTIONS.map((direction) => bestCut(nodes, direction)).reduce((a, b) =>
-      b.crossings < a.crossings ? b : a,
+    const [cut] = [bestCut(nodes, roads.nodeLat), bestCut(nodes, roads.nodeLng)].sort(
+      (a, b) => a.crossings - b.crossings,
     );
-    layStrips(nodes, cut.direction);
+    layStrips(nodes, cut.axis);
     const near = nodes.filter((node) => strip[node] <= cut.lastStrip);
     const far = nodes.filter((node) => strip[node] > cut.lastStrip);
     for (const node of nodes) strip[node] = -1;
     return far.length === 0 ? [nodes] : [near, far].flatMap(split);
   }
 
-  return split([...east.keys()]);
+  return split([...strip.keys()]);
 }

@@ -169,8 +169,10 @@ export class SearchTree {
     const weight = this.weightOf(state);
     for (let arc = start[state]; arc < start[state + 1]; arc++) {
       const next = other[arc];
-      const total = costSoFar + weighted(arcCost[arc], weight, this.weightOf(next));
       const known = reached.has(next);
+      // Most arcs fail on their own cost, before the weight beyond them is read.
+      if (known && costSoFar + arcCost[arc] * weight >= cost[next]) continue;
+      const total = costSoFar + weighted(arcCost[arc], weight, this.weightOf(next));
       if (total >= (known ? cost[next] : Infinity) || !this.mayTurn(state, next)) continue;
       if (!known) {
         reached.add(next);

@@ -1,6 +1,6 @@
 import type { RouteQuestion } from '@bjnav/core/api';
 import { turnAngle } from '@bjnav/core/geo';
-import { hasFlag, RoadFlag, type RoadGraph, segmentOf } from '../pack';
+import { edgesLeaving, endNode, hasFlag, RoadFlag, type RoadGraph, segmentOf, startNode } from '../pack';
 import { MAX_APART_M } from './parallelRoads';
 import type { Spot } from './roadFinder';
 import { isExpressway } from './speeds';
@@ -10,6 +10,7 @@ export type Motion = Pick<RouteQuestion, 'heading' | 'speed' | 'startOn'>;
 /** What is known of an end before a road is chosen for it. */
 export interface Whereabouts extends Motion {
   nearestRoadM: number;
+  beyondMap: boolean;
   /** The fact bits of the rings and districts that enclose it, and of those that do not. */
   within: number;
   outside: number;
@@ -26,6 +27,8 @@ const BESIDE_ROAD = { any: 20, ramp: 150, offGround: 400, expressway: 600, intoA
 const WRONG_WAY = 50;
 const WRONG_CARRIAGEWAY = MAX_APART_M;
 const PER_DEGREE = 0.1;
+/** For an end beyond the map, as shares of the way to the map's edge. */
+const WAY_IN = { perRoadClass: 0.05, notRoadEnd: 0.1, longestM: 10_000 };
 
 const skewOf = ({ heading }: Motion, spot: Spot): number =>
   heading === undefined ? 0 : Math.abs(turnAngle(heading, spot.heading));
@@ -68,8 +71,20 @@ function besideRoadCost(roads: RoadGraph, { within, outside, startOn }: Whereabo
   );
 }
 
+/** Whoever comes from beyond the map does so on a road that its edge has cut short, and most likely a main one. */
+function wayInCost(roads: RoadGraph, end: Whereabouts, { edge, alongM }: Spot): number {
+  const segment = segmentOf(edge);
+  const node = alongM < roads.lengthM[segment] / 2 ? startNode(roads, edge) : endNode(roads, edge);
+  const scaleM = Math.min(end.nearestRoadM, WAY_IN.longestM);
+  const byClass = scaleM * WAY_IN.perRoadClass * roads.roadClass[segment];
+  return edgesLeaving(roads, node).length === 1
+    ? byClass
+    : byClass + scaleM * WAY_IN.notRoadEnd + besideRoadCost(roads, end, edge);
+}
+
 /** How badly the spot suits the end, in metres. It is never less than the gap between them. */
 export function snapCost(roads: RoadGraph, end: Whereabouts, spot: Spot): number {
+  if (end.beyondMap) return spot.gapM + wayInCost(roads, end, spot);
   const skew = skewOf(end, spot);
   const roadCost = (isOnRoad(end, spot) ? onRoadCost : besideRoadCost)(roads, end, spot.edge);
   return spot.gapM + roadCost + skew * PER_DEGREE + (skew > ALIGNED_DEGREES ? WRONG_WAY : 0);

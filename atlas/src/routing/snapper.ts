@@ -14,12 +14,13 @@ const MAP_MARGIN_M = 200;
 const TIE_M = 0.5;
 /** A place may have another door on a street this much further away. */
 const OTHER_STREET_M = 80;
+const MOST_FALLBACKS = 8;
 const FIRST_LOOK_M = 25;
 
 /** Where an end meets the roads. */
 export interface Snap {
   spots: Spot[];
-  /** A nearby street in other zones, for when the nearest is closed. */
+  /** Other streets beside a place, for when a zone closes the nearest or cuts it off. */
   fallbacks: Spot[];
   /** For a place beside the roads: the facts of its own ground, by which it is judged too. */
   groundFacts: number | null;
@@ -51,21 +52,18 @@ export class Snapper {
 
     const within = this.groundFactsAt(at);
     const outside = this.areas.reduce((bits, { bit }) => bits | bit, 0) & ~within;
-    const end: Whereabouts = { heading, speed, startOn, nearestRoadM, within, outside };
+    const beyondMap = nearestRoadM > (isWithin(info.bounds, at) ? WIDEST_BLOCK_M : MAP_MARGIN_M);
+    const end: Whereabouts = { heading, speed, startOn, nearestRoadM, beyondMap, within, outside };
 
     const ranked = this.rankSpots(at, end, isTied);
-    const tiedWith = (cost: number): Spot[] =>
-      ranked.filter((other) => other.cost >= cost && other.cost <= cost + TIE_M).map(({ spot }) => spot);
-    const factsOf = ({ edge }: Spot): number => roads.facts[segmentOf(edge)];
     const [best] = ranked;
     const onRoad = isOnRoad(end, best.spot);
-    const other = ranked.find(
-      ({ spot }) => factsOf(spot) !== factsOf(best.spot) && !hasFlag(roads, spot.edge, RoadFlag.endsOnly),
-    );
-    const beyondMap = nearestRoadM > (isWithin(info.bounds, at) ? WIDEST_BLOCK_M : MAP_MARGIN_M);
+    const spots = ranked.map(({ spot }) => spot);
+    const tied = ranked.filter(({ cost }) => cost <= best.cost + TIE_M).length;
+    const otherStreets = spots.slice(tied).filter(({ edge }) => !hasFlag(roads, edge, RoadFlag.endsOnly));
     return {
-      spots: tiedWith(best.cost),
-      fallbacks: other && !onRoad ? tiedWith(other.cost) : [],
+      spots: spots.slice(0, tied),
+      fallbacks: otherStreets.slice(0, MOST_FALLBACKS),
       groundFacts: onRoad ? null : end.within,
       beyondMapM: beyondMap ? Math.round(best.spot.gapM) : 0,
     };

@@ -3,10 +3,10 @@ import { factBits } from '@bjnav/core/rules';
 import { RoadClass, RoadFlag, type RoadGraph } from '../pack/roads';
 
 // Both are in km/h, by `RoadClass`.
-const CITY_BY_DAY = [54, 40, 29, 25, 22, 18, 15, 9, 11, 8];
+const CITY_BY_DAY = [52, 38, 28, 24, 21, 17, 14, 9, 11, 8];
 const EMPTY_ROAD = [110, 80, 65, 55, 45, 35, 25, 12, 15, 12];
 const RAMP_KMH = 30;
-const SIDE_ROAD_KMH = 24;
+const SIDE_ROAD_KMH = 23;
 const COMPOUND_KMH = 10;
 
 /** How much faster than in the city traffic runs out to the 6th Ring, and from there on. */

@@ -1,5 +1,13 @@
 import { bearing, type LatLng, turnAngle } from '@bjnav/core/geo';
-import { endNode, isDrivable, reverseOf, type RoadGraph, segmentOf, UNITS_PER_DEGREE } from '../pack/roads';
+import {
+  edgesLeaving,
+  endNode,
+  isDrivable,
+  reverseOf,
+  type RoadGraph,
+  segmentOf,
+  UNITS_PER_DEGREE,
+} from '../pack/roads';
 import { type TwoWayArcs, twoWayArcs } from './arcs';
 import { turnReluctanceS, turnWaitS } from './turnCosts';
 import { FORBIDDEN, TurnRestrictions } from './turnRestrictions';
@@ -35,6 +43,19 @@ export function statesOf(graph: TurnGraph, edge: number): number[] {
   return states;
 }
 
+/** Those that come from other cells are first: a search over shortcuts reads only them, and so finds them cached. */
+function edgesEndingAt(roads: RoadGraph, nodes: readonly number[]): number[] {
+  const inCell = new Set(nodes);
+  const [entering, inner]: number[][] = [[], []];
+  for (const node of nodes) {
+    for (const leaving of edgesLeaving(roads, node)) {
+      if (isDrivable(roads, reverseOf(leaving)))
+        (inCell.has(endNode(roads, leaving)) ? inner : entering).push(reverseOf(leaving));
+    }
+  }
+  return entering.concat(inner);
+}
+
 type Numbering = Pick<TurnGraph, 'edge' | 'firstState' | 'cell' | 'cellStart'>;
 
 function numberStates(roads: RoadGraph, cells: readonly number[][], restrictions: TurnRestrictions): Numbering {
@@ -43,15 +64,11 @@ function numberStates(roads: RoadGraph, cells: readonly number[][], restrictions
   const edges: number[] = [];
   const cell: number[] = [];
   cells.forEach((nodes, place) => {
-    for (const node of nodes) {
-      for (let i = roads.leavingStart[node]; i < roads.leavingStart[node + 1]; i++) {
-        const arriving = reverseOf(roads.leaving[i]);
-        if (!isDrivable(roads, arriving)) continue;
-        firstState[arriving] = edges.length;
-        for (let left = restrictions.historyCount(arriving); left > 0; left--) {
-          edges.push(arriving);
-          cell.push(place);
-        }
+    for (const edge of edgesEndingAt(roads, nodes)) {
+      firstState[edge] = edges.length;
+      for (let left = restrictions.historyCount(edge); left > 0; left--) {
+        edges.push(edge);
+        cell.push(place);
       }
     }
     cellStart[place + 1] = edges.length;
