@@ -48,7 +48,8 @@ export function readRoad(tags: Tags): RoadTraits | null {
   };
   return {
     name: names.name,
-    nameEn: names.nameEn || romanize(names.name),
+    // The Latin half of a bilingual name is spelled any old way.
+    nameEn: tags['name:en'] ? names.nameEn : romanize(names.name) || names.nameEn,
     roadClass,
     flags: Object.entries(RoadFlag).reduce(
       (bits, [flag, bit]) => (set[flag as keyof typeof set] ? bits | bit : bits),

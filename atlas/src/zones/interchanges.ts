@@ -12,7 +12,7 @@ import {
   startNode,
 } from '../pack';
 import type { LineIndex } from './lineIndex';
-import { shortestPath } from './shortestPath';
+import { pathFinder } from './shortestPath';
 
 /** How far an interchange reaches inside the ring, and how far a car may drive through it. */
 const MAX_DEPTH_M = 650;
@@ -108,6 +108,7 @@ export function waysToOutside(ring: RingRoads, ramps: Set<number>): Set<number> 
   };
   const isOutsideRoad = (edge: number): boolean => !inside.has(segmentOf(edge)) && !isInterchange(edge);
 
+  const shortestPath = pathFinder(roads);
   const passages = flowsOf(roads).flatMap((flows) => {
     const costOf = (edge: number, previous: number): number => {
       if (!flows(edge) || on.has(segmentOf(edge)) || turnBetween(roads, previous, edge) > U_TURN_DEGREES)
@@ -120,7 +121,7 @@ export function waysToOutside(ring: RingRoads, ramps: Set<number>): Set<number> 
     const search = { costOf, isGoal: isOutsideRoad, maxCost: MAX_PASSAGE_M };
     return branchesOff(ring, flows)
       .filter((first) => ramps.has(segmentOf(first)) || (isInterchange(first) && !alongside.has(segmentOf(first))))
-      .flatMap((first) => shortestPath(roads, first, search)?.edges.slice(0, -1) ?? []);
+      .flatMap((first) => shortestPath(first, search)?.edges.slice(0, -1) ?? []);
   });
   return new Set(passages.map(segmentOf));
 }

@@ -2,34 +2,36 @@ import FlatQueue from 'flatqueue';
 import { edgesLeaving, endNode, reverseOf, type RoadGraph } from '../pack';
 
 interface Search {
-  /** The cost of taking `edge` after `previous`; Infinity forbids it. */
+  /** The edge's own cost, or Infinity where it may not be taken after `previous`. */
   costOf: (edge: number, previous: number) => number;
   isGoal: (edge: number) => boolean;
   maxCost: number;
 }
 
-/** A plain Dijkstra search for the importer's few, small questions. The path starts with `first`. */
-export function shortestPath(
-  roads: RoadGraph,
-  first: number,
-  { costOf, isGoal, maxCost }: Search,
-): { edges: number[]; cost: number } | null {
-  const cameFrom = new Map<number, number | undefined>();
-  const queue = new FlatQueue<{ edge: number; previous?: number; cost: number }>();
-  queue.push({ edge: first, cost: 0 }, 0);
-  for (let reached = queue.pop(); reached; reached = queue.pop()) {
-    const { edge, previous, cost } = reached;
-    if (cameFrom.has(edge)) continue;
-    cameFrom.set(edge, previous);
-    if (isGoal(edge)) {
-      const edges: number[] = [];
-      for (let step: number | undefined = edge; step !== undefined; step = cameFrom.get(step)) edges.push(step);
-      return { edges: edges.reverse(), cost };
+export type PathFinder = (first: number, search: Search) => { edges: number[]; cost: number } | null;
+
+/** A plain Dijkstra search for the importer's few, small questions. A path starts with `first`. */
+export function pathFinder(roads: RoadGraph): PathFinder {
+  const queue = new FlatQueue(roads.edgeStart.length);
+  return (first, { costOf, isGoal, maxCost }) => {
+    const cameFrom = new Map<number, number | undefined>([[first, undefined]]);
+    queue.clear();
+    queue.push(first, 0);
+    while (queue.length > 0) {
+      const [cost, edge] = [queue.values[0], queue.ids[0]];
+      queue.pop();
+      if (isGoal(edge)) {
+        const edges: number[] = [];
+        for (let step: number | undefined = edge; step !== undefined; step = cameFrom.get(step)) edges.push(step);
+        return { edges: edges.reverse(), cost };
+      }
+      for (const next of edgesLeaving(roads, endNode(roads, edge))) {
+        const total = next === reverseOf(edge) || cameFrom.has(next) ? Infinity : cost + costOf(next, edge);
+        if (total > maxCost) continue;
+        cameFrom.set(next, edge);
+        queue.push(next, total);
+      }
     }
-    for (const next of edgesLeaving(roads, endNode(roads, edge))) {
-      const total = next === reverseOf(edge) ? Infinity : cost + costOf(next, edge);
-      if (total <= maxCost) queue.push({ edge: next, previous: edge, cost: total }, total);
-    }
-  }
-  return null;
+    return null;
+  };
 }

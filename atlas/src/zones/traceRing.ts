@@ -5,7 +5,7 @@ import { packRoads } from '../import/packRoads';
 import type { RoadTraits } from '../import/roadTags';
 import type { Segment } from '../import/segments';
 import { edgeShape, endNode, nodePosition, RoadClass, RoadFlag, type RoadGraph, segmentOf, startNode } from '../pack';
-import { shortestPath } from './shortestPath';
+import { type PathFinder, pathFinder } from './shortestPath';
 
 /** Each ring's official length and number, and the distances from the centre between which it stays. */
 const KNOWN: Record<Ring, { lengthKm: number; nearKm: number; farKm: number; ref?: string }> = {
@@ -47,26 +47,38 @@ function unlikeness(road: RoadTraits, ring: Ring): number {
   return (named ? 1 : 2) * (road.flags & RoadFlag.link ? 3 : 1);
 }
 
+/** How often the shape crosses the line due north of the centre going east, less how often going west. */
+const windingOf = ({ shape }: Segment): number =>
+  shape.reduce((sum, [lat, lng], i) => {
+    const north = i > 0 && lat > CENTRAL_BEIJING.lat;
+    return north ? sum + Number(lng > CENTRAL_BEIJING.lng) - Number(shape[i - 1][1] > CENTRAL_BEIJING.lng) : sum;
+  }, 0);
+
+interface Carriageways {
+  segments: Segment[];
+  roads: RoadGraph;
+  windings: number[];
+  shortestPath: PathFinder;
+}
+
 /** The likeliest way once round the centre, found by cutting the map along the line due north of it. */
-function traceLoop(segments: readonly Segment[], roads: RoadGraph, ring: Ring, clockwise: boolean): Loop | null {
+function traceLoop(
+  { segments, roads, windings, shortestPath }: Carriageways,
+  ring: Ring,
+  clockwise: boolean,
+): Loop | null {
   const { lengthKm, nearKm, farKm } = KNOWN[ring];
   const costOf = (edge: number): number => {
     const km = distanceM(CENTRAL_BEIJING, nodePosition(roads, endNode(roads, edge))) / 1000;
     if (edge & 1 || km < nearKm || km > farKm) return Infinity;
     return unlikeness(segments[segmentOf(edge)].road, ring) * Math.max(1, roads.lengthM[segmentOf(edge)]);
   };
-  const eastwardsOverCut = (edge: number): number => {
-    const from = nodePosition(roads, startNode(roads, edge));
-    const to = nodePosition(roads, endNode(roads, edge));
-    return from.lat > CENTRAL_BEIJING.lat
-      ? Number(to.lng > CENTRAL_BEIJING.lng) - Number(from.lng > CENTRAL_BEIJING.lng)
-      : 0;
-  };
+  const eastwardsOverCut = (edge: number): number => windings[segmentOf(edge)];
 
   let best = { edges: [] as number[], cost: 3000 * lengthKm };
   for (let first = 0; first < 2 * segments.length; first += 2) {
     if (eastwardsOverCut(first) !== (clockwise ? 1 : -1)) continue;
-    const path = shortestPath(roads, first, {
+    const path = shortestPath(first, {
       costOf: (edge) => (eastwardsOverCut(edge) ? Infinity : costOf(edge)),
       isGoal: (edge) => endNode(roads, edge) === startNode(roads, first),
       maxCost: best.cost - costOf(first),
@@ -88,9 +100,10 @@ function traceLoop(segments: readonly Segment[], roads: RoadGraph, ring: Ring, c
 export function ringTracer(all: readonly Segment[]): (ring: Ring) => TracedRing | null {
   const segments = all.filter(({ road }) => mayBeCarriageway(road));
   const roads = packRoads(segments);
+  const carriageways = { segments, roads, windings: segments.map(windingOf), shortestPath: pathFinder(roads) };
   return (ring) => {
-    const outer = traceLoop(segments, roads, ring, false);
-    const inner = traceLoop(segments, roads, ring, true);
+    const outer = traceLoop(carriageways, ring, false);
+    const inner = traceLoop(carriageways, ring, true);
     return outer && inner && { ring, outer, inner };
   };
 }
