@@ -1,11 +1,24 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-export default defineConfig({
+const project = (name: string, include: string, databaseUrl: string): TestProjectConfiguration => ({
   test: {
-    include: ['{core,atlas,server,scripts}/**/*.test.ts'],
-    globalSetup: ['scripts/test/buildFirst.ts'],
+    name,
+    include: [include],
+    env: { TEST_DATABASE_URL: databaseUrl },
     setupFiles: ['scripts/test/seedProperties.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
+  },
+});
+
+const postgresUrl = process.env.TEST_DATABASE_URL;
+
+export default defineConfig({
+  test: {
+    globalSetup: ['scripts/test/buildFirst.ts'],
+    projects: [
+      project('sqlite', '{core,atlas,server,scripts}/**/*.test.ts', ''),
+      ...(postgresUrl ? [project('postgresql', 'server/**/*.test.ts', postgresUrl)] : []),
+    ],
   },
 });
