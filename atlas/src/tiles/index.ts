@@ -1,5 +1,5 @@
 // The renderer has its own entry, tiles/render, because it loads the canvas library and a 10 MB font.
-export * from './planBundle';
+export * from './bundlePlans';
 
 /** Part of every tile's address, which caches keep for good. Raise it whenever tiles come out differently. */
 export const TILE_STYLE_VERSION = 1;

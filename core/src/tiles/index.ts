@@ -35,6 +35,6 @@ export interface TileLayer {
 /** The manifest of the tiles that a phone build carries. */
 export interface TileBundle {
   map: MapStamp;
-  /** The coarse layer, then the detailed one that is drawn over it. */
+  /** The coarse layer first. Each is drawn over the one before. */
   layers: TileLayer[];
 }

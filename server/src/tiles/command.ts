@@ -3,50 +3,60 @@ import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { decodePack } from '@bjnav/atlas/pack';
-import { planBundle, tilesOf } from '@bjnav/atlas/tiles';
-import { type TileAddress, tileFile } from '@bjnav/core/tiles';
+import { bundlePlans } from '@bjnav/atlas/tiles';
+import { type TileAddress, type TileBundle, tileFile } from '@bjnav/core/tiles';
 import { InputError } from '../inputError';
+import { chooseBundle, tilesIn } from './chooseBundle';
 import { createTilePool } from './pool';
 
 const MANIFEST = 'tile-bundle.json';
+const MOST_BYTES = 160e6;
 const PROGRESS_EVERY = 1000;
+const THREADS = availableParallelism();
 
 const isEmptyFolder = (path: string): boolean => statSync(path).isDirectory() && readdirSync(path).length === 0;
 
 /** Returns the bytes written. */
-async function drawInto(dir: string, memory: SharedArrayBuffer, tiles: TileAddress[]): Promise<number> {
-  const threads = availableParallelism();
-  const pool = createTilePool(memory, threads);
+async function writeBundle(
+  dir: string,
+  bundle: TileBundle,
+  draw: (tile: TileAddress) => Promise<Uint8Array>,
+): Promise<number> {
+  const tiles = tilesIn(bundle);
+  console.error(`Drawing ${tiles.length} tiles of ${bundle.map.sample ? 'the sample map' : `map ${bundle.map.id}`}.`);
   const remaining = tiles.values();
   let [drawn, bytes] = [0, 0];
   async function drawRemaining(): Promise<void> {
     for (const tile of remaining) {
-      const image = (await pool.run(tile)) as Uint8Array;
+      const image = await draw(tile);
       const file = join(dir, tileFile(tile));
       await mkdir(dirname(file), { recursive: true });
       await writeFile(file, image);
       bytes += image.length;
-      if (++drawn % PROGRESS_EVERY === 0) console.error(`Drawn ${drawn} of ${tiles.length} tiles.`);
+      if (++drawn % PROGRESS_EVERY === 0) console.error(`Drawn ${drawn} of ${tiles.length}.`);
     }
   }
-  await Promise.all(Array.from({ length: 2 * threads }, drawRemaining)).finally(() => pool.destroy());
+  await Promise.all(Array.from({ length: 2 * THREADS }, drawRemaining));
+  await writeFile(join(dir, MANIFEST), JSON.stringify(bundle, null, 2));
   return bytes;
 }
 
 /** The new bundle takes the old one's place only once it is whole. */
 export async function runTiles({ memory, outDir }: { memory: SharedArrayBuffer; outDir: string }): Promise<void> {
-  if (existsSync(outDir) && !existsSync(join(outDir, MANIFEST)) && !isEmptyFolder(outDir)) {
-    throw new InputError(`${outDir} holds something other than a tile bundle. Name a new or empty folder.`);
+  const target = resolve(outDir);
+  if (existsSync(target) && !existsSync(join(target, MANIFEST)) && !isEmptyFolder(target)) {
+    throw new InputError(`${target} holds something other than a tile bundle. Name a new or empty folder.`);
   }
-  const bundle = planBundle(decodePack(memory));
-  const tiles = bundle.layers.flatMap((layer) => [...tilesOf(layer)]);
-  console.error(`Drawing ${tiles.length} tiles of ${bundle.map.sample ? 'the sample map' : `map ${bundle.map.id}`}.`);
-
-  const draft = `${resolve(outDir)}.partial`;
-  await rm(draft, { recursive: true, force: true });
-  const bytes = await drawInto(draft, memory, tiles);
-  await writeFile(join(draft, MANIFEST), JSON.stringify(bundle, null, 2));
-  await rm(outDir, { recursive: true, force: true });
-  await rename(draft, outDir);
-  console.log(`Wrote ${tiles.length} tiles, ${(bytes / 1e6).toFixed(1)} MB, to ${outDir}`);
+  const draft = `${target}.partial`;
+  const pool = createTilePool(memory, THREADS);
+  const draw = (tile: TileAddress): Promise<Uint8Array> => pool.run(tile) as Promise<Uint8Array>;
+  try {
+    await rm(draft, { recursive: true, force: true });
+    const bytes = await writeBundle(draft, await chooseBundle(bundlePlans(decodePack(memory)), MOST_BYTES, draw), draw);
+    await rm(target, { recursive: true, force: true });
+    await rename(draft, target);
+    console.log(`Wrote ${(bytes / 1e6).toFixed(1)} MB to ${target}`);
+  } finally {
+    await pool.destroy();
+  }
 }

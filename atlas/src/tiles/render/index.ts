@@ -6,8 +6,7 @@ import { createLabeller } from '../labels/createLabeller';
 import { LAND, SHAPE_REACH } from '../shapeStyles';
 import { paintLabels } from './paintLabels';
 import { paintShapes } from './paintShapes';
-
-const WEBP_QUALITY = 80;
+import { toWebp } from './webp';
 
 /** Draws any tile as WebP. It blocks for tens of milliseconds, so a server calls it in a worker. */
 export function createTileRenderer({ shapes, names }: Basemap): (tile: TileAddress) => Uint8Array {
@@ -27,7 +26,7 @@ export function createTileRenderer({ shapes, names }: Basemap): (tile: TileAddre
       pen.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
       paintShapes(pen, shapes, ids, tile);
       paintLabels(pen, labels, tile);
-      return canvas.encodeSync('webp', WEBP_QUALITY);
+      return toWebp(canvas);
     }
     return ids.length + labels.length > 0 ? draw() : (bareLand ??= draw());
   };
