@@ -32,3 +32,6 @@ export const timing = { pressMs: 150, pulseMs: 800, spring: { damping: 26, stiff
 
 /** Lifts a control off the map. Nothing on a page casts a shadow. */
 export const floating = { boxShadow: '0 2px 10px rgba(23, 32, 51, 0.14)' } as const;
+
+/** How far Navigation's panels follow the system's text size. */
+export const GLANCE_TEXT_GROWTH = 1.25;

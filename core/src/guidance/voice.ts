@@ -29,7 +29,7 @@ const remark = (id: string, text: string, maneuver?: number): Prompt => ({
 function say(state: Guidance, prompt: Prompt, changes: Partial<Voice> = {}): GuidanceStep {
   const { opening } = state.voice;
   // A turn that is upon the car has no time for a greeting.
-  const text = opening && !prompt.urgent ? `${opening}，${prompt.text}` : prompt.text;
+  const text = opening && (!prompt.urgent || state.track.motion?.standing) ? `${opening}，${prompt.text}` : prompt.text;
   const voice = { ...state.voice, ...changes, opening: null, quietAtMs: state.atMs + speakingMs(text) };
   return { state: { ...state, voice }, events: [{ ...prompt, text, urgent: prompt.urgent || opening !== null }] };
 }

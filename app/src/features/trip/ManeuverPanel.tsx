@@ -2,11 +2,16 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text } from '@/components/ui';
-import { useStrings } from '@/i18n';
-import { corners, makeStyles, sizes, spacing, typography, useColors } from '@/theme';
+import { useShortScreen } from '@/hooks/useShortScreen';
+import { useLanguage, useStrings } from '@/i18n';
+import { corners, makeStyles, sizes, spacing, useColors } from '@/theme';
+import { GlanceText } from './GlanceText';
 import type { Headline } from './headline';
 import { ManeuverArrow } from './ManeuverArrow';
 import { strings } from './strings';
+
+/** The longest instruction that is set in the larger type. */
+const BRIEF_LENGTH = { zh: 12, en: 40 };
 
 function Emblem({ headline }: { headline: Headline }): ReactElement {
   const { text } = useColors().navy;
@@ -17,22 +22,18 @@ function Emblem({ headline }: { headline: Headline }): ReactElement {
 
 /** The road's name stands out of the sentence, since it is what the driver looks for on the signs. */
 function Instruction({ text, road }: { text: string; road: string | null }): ReactElement {
-  const styles = useStyles();
-  const at = road ? text.indexOf(road) : -1;
-  const [before, name, after] =
-    road && at >= 0 ? [text.slice(0, at), road, text.slice(at + road.length)] : ['', text, ''];
+  const roomy = !useShortScreen();
+  const variant = text.length <= BRIEF_LENGTH[useLanguage()] && roomy ? 'title' : 'heading';
+  const name = road && text.includes(road) ? road : text;
+  const at = text.lastIndexOf(name);
   return (
-    <Text testID="trip-instruction" aria-live="polite" variant="title" numberOfLines={3}>
-      <Text medium color="softOnNavy" style={styles.inline}>
-        {before}
-      </Text>
-      <Text variant="title" color="onNavy">
+    <GlanceText testID="trip-instruction" aria-live="polite" variant={variant} color="softOnNavy" numberOfLines={4}>
+      {text.slice(0, at)}
+      <Text variant={variant} color="onNavy">
         {name}
       </Text>
-      <Text medium color="softOnNavy" style={styles.inline}>
-        {after}
-      </Text>
-    </Text>
+      {text.slice(at + name.length)}
+    </GlanceText>
   );
 }
 
@@ -49,7 +50,7 @@ export function ManeuverPanel({ headline }: { headline: Headline }): ReactElemen
           <Emblem headline={headline} />
         </View>
         <View style={styles.words}>
-          <Text
+          <GlanceText
             testID="trip-headline"
             role="heading"
             variant={maneuver ? 'hero' : 'title'}
@@ -57,27 +58,27 @@ export function ManeuverPanel({ headline }: { headline: Headline }): ReactElemen
             style={styles.figure}
           >
             {title}
-          </Text>
+          </GlanceText>
           {maneuver ? (
             <Instruction text={text} road={maneuver.road} />
           ) : (
-            <Text aria-live="polite" color="softOnNavy">
+            <GlanceText aria-live="polite" color="softOnNavy">
               {text}
-            </Text>
+            </GlanceText>
           )}
         </View>
       </View>
       {headline.maneuver && headline.afterNext && (
         <View testID="trip-then" style={styles.strip}>
-          <Text medium color="softOnNavy">
+          <GlanceText medium color="softOnNavy">
             {t.afterwards}
-          </Text>
+          </GlanceText>
           <View>
             <ManeuverArrow type={headline.afterNext.type} size={sizes.iconLarge} color={navy.text} />
           </View>
-          <Text medium color="onNavy" numberOfLines={1} style={styles.words}>
+          <GlanceText medium color="onNavy" numberOfLines={1} style={styles.words}>
             {headline.afterNext.instruction}
-          </Text>
+          </GlanceText>
         </View>
       )}
     </View>
@@ -100,7 +101,6 @@ const useStyles = makeStyles((colors) => ({
   },
   emblem: { width: sizes.arrow, height: sizes.mainAction, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
-  inline: { lineHeight: typography.title.lineHeight },
   figure: { fontVariant: ['tabular-nums'] },
   strip: {
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable, Text } from '@/components/ui';
+import { Tappable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing } from '@/theme';
+import { GlanceText } from './GlanceText';
 import { strings } from './strings';
 
 const PACES = [1, 4, 20];
@@ -13,9 +14,9 @@ export function PaceControl({ pace, onChange }: { pace: number; onChange: (pace:
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <Text testID="trip-simulated" variant="detail" medium color="onNavy" style={styles.label}>
+      <GlanceText testID="trip-simulated" variant="detail" medium color="onNavy" style={styles.label}>
         {t.simulated}
-      </Text>
+      </GlanceText>
       <View role="radiogroup" aria-label={t.simulated} style={styles.options}>
         {PACES.map((option) => (
           <Tappable
@@ -27,9 +28,9 @@ export function PaceControl({ pace, onChange }: { pace: number; onChange: (pace:
             style={styles.target}
           >
             <View style={[styles.option, option === pace && styles.chosen]}>
-              <Text variant="detail" medium center color={option === pace ? 'onFill' : 'softOnNavy'}>
+              <GlanceText variant="detail" medium center color={option === pace ? 'onFill' : 'softOnNavy'}>
                 {t.pace(option)}
-              </Text>
+              </GlanceText>
             </View>
           </Tappable>
         ))}

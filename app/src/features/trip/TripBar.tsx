@@ -1,35 +1,40 @@
 import { formatDistance, formatDuration } from '@bjnav/core/phrases';
-import { beijingClock } from '@bjnav/core/time';
+import { beijingClock, HOUR_MS, MINUTE_MS } from '@bjnav/core/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RoundButton, Text } from '@/components/ui';
+import { RoundButton } from '@/components/ui';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useLanguage, useStrings } from '@/i18n';
-import { corners, makeStyles, spacing, typography } from '@/theme';
+import { corners, makeStyles, spacing, type TextVariant } from '@/theme';
+import { GlanceText } from './GlanceText';
 import { PaceControl } from './PaceControl';
 import { ProgressBar } from './ProgressBar';
 import { strings } from './strings';
 import type { ActiveTrip } from './tripSlice';
 
+interface FigureProps {
+  value: string;
+  label: string;
+  digits: TextVariant;
+  testID: string;
+}
+
 /** Digits are large and their units small, so that three figures fit a narrow phone. */
-function Figure({ value, label, testID }: { value: string; label: string; testID: string }): ReactElement {
+function Figure({ value, label, digits, testID }: FigureProps): ReactElement {
   const styles = useStyles();
   return (
     <View accessible>
-      <Text testID={testID} variant="title" color="onNavy" style={styles.digits}>
-        {value.split(/([^\d.:]+)/).map((part, index) =>
-          index % 2 ? (
-            <Text key={index} variant="fine" medium color="onNavy" style={styles.unit}>
-              {part}
-            </Text>
-          ) : (
-            part
-          ),
-        )}
-      </Text>
-      <Text variant="fine" color="softOnNavy">
+      <View testID={testID} style={styles.value}>
+        {value.match(/[\d.:]+|[^\d.:]+/g)?.map((part, index) => (
+          <GlanceText key={index} variant={index % 2 ? 'fine' : digits} medium color="onNavy" style={styles.even}>
+            {part}
+          </GlanceText>
+        ))}
+      </View>
+      <GlanceText variant="fine" color="softOnNavy">
         {label}
-      </Text>
+      </GlanceText>
     </View>
   );
 }
@@ -46,6 +51,8 @@ export function TripBar({ trip, onPace, onEnd }: TripBarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { remainingM, remainingS, arrivalMs } = trip.view;
+  const roomy = !useShortScreen();
+  const digits = roomy && 1000 * remainingS < HOUR_MS - MINUTE_MS ? 'title' : 'heading';
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       {trip.pace !== null && <PaceControl pace={trip.pace} onChange={onPace} />}
@@ -53,11 +60,21 @@ export function TripBar({ trip, onPace, onEnd }: TripBarProps): ReactElement {
         <ProgressBar trip={trip} />
         <View style={styles.row}>
           <View style={styles.figures}>
-            <Figure testID="trip-distance-left" value={formatDistance(remainingM, lang)} label={t.distanceLeft} />
-            <Figure testID="trip-time-left" value={formatDuration(remainingS, lang)} label={t.timeLeft} />
-            <Figure testID="trip-arrival-time" value={beijingClock(arrivalMs)} label={t.arrival} />
+            <Figure
+              digits={digits}
+              testID="trip-distance-left"
+              value={formatDistance(remainingM, lang)}
+              label={t.distanceLeft}
+            />
+            <Figure
+              digits={digits}
+              testID="trip-time-left"
+              value={formatDuration(remainingS, lang)}
+              label={t.timeLeft}
+            />
+            <Figure digits={digits} testID="trip-arrival-time" value={beijingClock(arrivalMs)} label={t.arrival} />
           </View>
-          <RoundButton testID="trip-end" kind="danger" large icon="close" label={t.end} onPress={onEnd} />
+          <RoundButton testID="trip-end" kind="danger" large={roomy} icon="close" label={t.end} onPress={onEnd} />
         </View>
       </View>
     </View>
@@ -72,9 +89,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.navy.fill,
   },
   content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  digits: { fontVariant: ['tabular-nums'] },
-  // On a phone the line height of a nested text applies to the whole line.
-  unit: { lineHeight: typography.title.lineHeight },
+  value: { flexDirection: 'row', alignItems: 'baseline' },
+  even: { fontVariant: ['tabular-nums'] },
 }));

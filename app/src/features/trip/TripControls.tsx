@@ -1,11 +1,13 @@
 import type { Carriageway } from '@bjnav/core/guidance';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Icon, RoundButton, Tappable, Text } from '@/components/ui';
+import { Icon, RoundButton, Tappable } from '@/components/ui';
 import { VoiceSheet } from '@/features/voice/VoiceSheet';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useVoiceStatus } from '@/hooks/useVoiceStatus';
 import { useStrings } from '@/i18n';
 import { corners, floating, makeStyles, sizes, spacing, strokes } from '@/theme';
+import { GlanceText } from './GlanceText';
 import { strings } from './strings';
 import type { Framing } from './tripScene';
 import { type ActiveTrip, canReplan } from './tripSlice';
@@ -17,10 +19,10 @@ function Speedometer({ speed }: { speed: number }): ReactElement {
   const styles = useStyles();
   return (
     <View accessible style={styles.badge}>
-      <Text variant="heading">{Math.round(speed * KMH_PER_MS)}</Text>
-      <Text variant="fine" color="soft" style={styles.unit}>
+      <GlanceText variant="heading">{Math.round(speed * KMH_PER_MS)}</GlanceText>
+      <GlanceText variant="fine" color="soft" style={styles.unit}>
         {t.speedUnit}
-      </Text>
+      </GlanceText>
     </View>
   );
 }
@@ -31,20 +33,27 @@ function RoadSwitch({ to, onPress }: { to: Carriageway; onPress: () => void }): 
   return (
     <Tappable testID="trip-switch-road" onPress={onPress} style={[styles.badge, styles.roadSwitch]}>
       <Icon name="swap-horizontal" />
-      <Text variant="fine" medium center>
+      <GlanceText variant="fine" medium center>
         {t.onRoad[to]}
-      </Text>
+      </GlanceText>
     </Tappable>
   );
 }
 
-function VoiceButtons(): ReactElement {
+function VoiceButtons({ offersChoice }: { offersChoice: boolean }): ReactElement {
   const t = useStrings(strings);
   const { muted, toggleMuted } = useVoiceStatus();
   const [choosing, setChoosing] = useState(false);
   return (
     <>
-      <RoundButton testID="trip-voice" icon="options-outline" label={t.chooseVoice} onPress={() => setChoosing(true)} />
+      {offersChoice && (
+        <RoundButton
+          testID="trip-voice"
+          icon="options-outline"
+          label={t.chooseVoice}
+          onPress={() => setChoosing(true)}
+        />
+      )}
       <RoundButton
         testID="trip-mute"
         icon={muted ? 'volume-mute' : 'volume-high'}
@@ -67,6 +76,7 @@ export function TripControls({ trip, framing, onFraming, onReplan }: TripControl
   const t = useStrings(strings);
   const styles = useStyles();
   const { car, signal, roadBeside, atMs } = trip.view;
+  const roomy = !useShortScreen();
   const overview = framing.mode === 'overview';
   const recenter = (): void => onFraming({ mode: 'follow' });
   return (
@@ -75,10 +85,10 @@ export function TripControls({ trip, framing, onFraming, onReplan }: TripControl
         {!overview && roadBeside && canReplan(trip) && (
           <RoadSwitch to={roadBeside} onPress={() => onReplan(roadBeside)} />
         )}
-        {!overview && car && signal === 'good' && <Speedometer speed={car.speed} />}
+        {roomy && !overview && car && signal === 'good' && <Speedometer speed={car.speed} />}
       </View>
       <View style={styles.column}>
-        <VoiceButtons />
+        <VoiceButtons offersChoice={roomy || overview} />
         <RoundButton
           testID="trip-overview"
           icon={overview ? 'map' : 'map-outline'}

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Note } from '@/components/ui';
 import { useLocation } from '@/hooks/useLocation';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useVoiceStatus } from '@/hooks/useVoiceStatus';
 import { useLanguage, useStrings } from '@/i18n';
-import { corners, floating, spacing } from '@/theme';
+import { corners, floating, sizes, spacing } from '@/theme';
 import { type Notice, noticesOf } from './notices';
 import { strings } from './strings';
 import type { ActiveTrip } from './tripSlice';
@@ -27,10 +28,11 @@ function useNotices(trip: ActiveTrip): Notice[] {
 export function TripNotices({ trip }: { trip: ActiveTrip }): ReactElement {
   const [dismissed, setDismissed] = useState<readonly string[]>([]);
   const notices = useNotices(trip).filter(({ id }) => !dismissed.includes(id));
+  const cramped = useShortScreen();
   const passing = notices.filter(({ standing }) => !standing);
-  const shown = passing.length > 0 ? passing.slice(0, MOST_SHOWN) : notices.slice(0, 1);
+  const shown = passing.length > 0 ? passing.slice(0, cramped ? 1 : MOST_SHOWN) : notices.slice(0, 1);
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, cramped && styles.besideControls]}>
       {shown.map(({ id, standing, ...note }) => (
         <View key={id} style={styles.lifted}>
           <Note
@@ -46,5 +48,6 @@ export function TripNotices({ trip }: { trip: ActiveTrip }): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  besideControls: { marginRight: sizes.row },
   lifted: { ...floating, borderRadius: corners.surface },
 });

@@ -1,5 +1,6 @@
 import type { Fix } from '@bjnav/core/guidance';
 import { AppState, type NativeEventSubscription } from 'react-native';
+import { createSignal } from '@/lib/signal';
 import { readAccess, requestAccess } from './access';
 import { positionSource } from './positionSource';
 import type { LocationAccess } from './types';
@@ -19,26 +20,22 @@ interface Watcher {
   inBackground?: boolean;
 }
 
-let status: LocationStatus = { access: 'undetermined', ready: false, fix: null, explaining: false };
+const status = createSignal<LocationStatus>({ access: 'undetermined', ready: false, fix: null, explaining: false });
 let stopSource: (() => void) | null = null;
 let appState: NativeEventSubscription | null = null;
-const listeners = new Set<() => void>();
 const watchers = new Set<Watcher>();
 
-function change(changes: Partial<LocationStatus>): void {
-  status = { ...status, ...changes };
-  listeners.forEach((listener) => listener());
-}
+const change = (changes: Partial<LocationStatus>): void => status.set({ ...status.get(), ...changes });
 
 function report(fix: Fix): void {
-  if (status.access !== 'granted') return;
+  if (status.get().access !== 'granted') return;
   change({ fix });
   watchers.forEach(({ onFix }) => onFix?.(fix));
 }
 
 function runSourceAsNeeded(): void {
   const inFront = AppState.currentState !== 'background';
-  const needed = status.access === 'granted' && [...watchers].some(({ inBackground }) => inFront || inBackground);
+  const needed = status.get().access === 'granted' && [...watchers].some(({ inBackground }) => inFront || inBackground);
   if (needed) {
     stopSource ??= positionSource.watch(report, () => void refresh());
   } else if (stopSource) {
@@ -51,20 +48,16 @@ function runSourceAsNeeded(): void {
 
 async function refresh(): Promise<void> {
   const access = await readAccess().catch((): LocationAccess => 'off');
-  if (access !== status.access || !status.ready) change({ access, ready: true });
+  if (access !== status.get().access || !status.get().ready) change({ access, ready: true });
   runSourceAsNeeded();
 }
 
 /** The device's position and the permission for it. One platform watcher serves every screen and the trip. */
 export const location = {
-  status: (): LocationStatus => status,
+  status: status.get,
+  subscribe: status.subscribe,
   refresh,
   report,
-
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  },
 
   /** Keeps positions coming, whenever access allows, until the returned function is called. It never asks. */
   watch(watcher: Watcher = {}): () => void {
@@ -80,11 +73,11 @@ export const location = {
     };
   },
 
-  explain: (): void => change({ explaining: status.access !== 'granted' }),
+  explain: (): void => change({ explaining: status.get().access !== 'granted' }),
   dismiss: (): void => change({ explaining: false }),
 
   async request(): Promise<void> {
     change({ explaining: false });
-    await requestAccess(status.access).finally(refresh);
+    await requestAccess(status.get().access).finally(refresh);
   },
 };

@@ -81,7 +81,7 @@ export class TripController {
     this.stopFeed = feedFromDevice(this.take, {
       notice: strings[this.ports.language()].backgroundNotice,
       onAccessLost: () => speech.say(MANDARIN.noLocation, { urgent: true }),
-      onForegroundOnly: () => (this.foregroundOnly = true),
+      onBackground: (allowed) => (this.foregroundOnly = !allowed),
     });
     const { fix } = location.status();
     this.take(fix && this.startedAtMs - fix.atMs <= FRESH_FIX_MS ? [{ type: 'fix', fix }] : []);

@@ -13,12 +13,17 @@ type Send = (inputs: GuidanceInput[]) => void;
 interface DeviceFeedOptions {
   notice: BackgroundNotice;
   onAccessLost(): void;
-  onForegroundOnly(): void;
+  onBackground(allowed: boolean): void;
 }
 
-export function feedFromDevice(send: Send, { notice, onAccessLost, onForegroundOnly }: DeviceFeedOptions): () => void {
+export function feedFromDevice(send: Send, { notice, onAccessLost, onBackground }: DeviceFeedOptions): () => void {
   let silentTicks = 0;
   let { access } = location.status();
+  const startBackground = (): void =>
+    void startBackgroundLocation(notice).then(
+      () => onBackground(true),
+      () => onBackground(false),
+    );
   const stopWatching = location.watch({
     inBackground: true,
     onFix(fix) {
@@ -30,13 +35,14 @@ export function feedFromDevice(send: Send, { notice, onAccessLost, onForegroundO
     const had = access === 'granted';
     ({ access } = location.status());
     if (had && access !== 'granted') onAccessLost();
+    if (!had && access === 'granted') startBackground();
   });
   const timer = setInterval(() => {
     if (++silentTicks > 1) send([{ type: 'tick', atMs: Date.now() }]);
     // Android says nothing when location is switched off from the quick settings.
     if (silentTicks % ACCESS_CHECK_TICKS === 0) void location.refresh();
   }, TICK_MS);
-  startBackgroundLocation(notice).catch(onForegroundOnly);
+  startBackground();
 
   return () => {
     clearInterval(timer);

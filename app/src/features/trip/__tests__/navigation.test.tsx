@@ -108,6 +108,18 @@ it('switches to the 辅路 with one tap', async () => {
   expect(screen.getByText('I’m on the main road')).toBeVisible();
 });
 
+it('points to a start that is elsewhere, and plans from here only when asked', async () => {
+  await navigate(drawnRoute('2000,40 2000,1500 100,1500'));
+  expect(screen.getByTestId('trip-headline')).toHaveTextContent('2.0 km');
+  expect(planner).not.toHaveBeenCalled();
+  await press('Plan from here');
+  expect(screen.getByText(/Could not get a new route/)).toBeVisible();
+
+  planner.mockReturnValue(drawnRoute(LINE));
+  await press('Plan from here');
+  expect(screen.getByTestId('trip-headline')).toHaveTextContent('560 m');
+});
+
 it('marks a ban ahead in words, on the progress bar and on the map', async () => {
   await navigate(withBan(drawnRoute(LINE), { fromM: 1240, toM: 1600 }));
   expect(screen.getByTestId('trip-notice-ban')).toHaveTextContent(
