@@ -29,6 +29,12 @@ export interface Path extends RoadPath {
   cost: number;
 }
 
+/** Seconds by day to drive the state's edge, or so many metres of it. */
+export function driveS({ roads, routing }: RoutingMap, state: number, metres?: number): number {
+  const segment = segmentOf(routing.graph.edge[state]);
+  return (metres ?? roads.lengthM[segment]) / routing.daySpeed[segment];
+}
+
 /** The distance from the path's start at which each edge begins, and then the whole length. */
 export function measurePath({ lengthM }: RoadGraph, { edges, startM, endM }: RoadPath): number[] {
   const alongM = [0];

@@ -1,9 +1,8 @@
 import type FlatQueue from 'flatqueue';
 import type { Arcs } from './arcs';
-import type { RoutingIndex } from './buildRoutingIndex';
 import { queueFor } from './costSpreader';
 import { Marks } from './marks';
-import type { Path } from './path';
+import { driveS, type Path, type RoutingMap } from './path';
 import type { SearchTree } from './searchTree';
 import { weighted } from './weights';
 
@@ -29,10 +28,10 @@ export class PlateauFinder {
   private limit = 0;
 
   constructor(
-    private readonly index: RoutingIndex,
+    private readonly map: RoutingMap,
     private readonly tree: SearchTree,
   ) {
-    const { graph, overlay } = index;
+    const { graph, overlay } = map.routing;
     this.queued = new Marks(graph.edge.length);
     this.settled = new Marks(graph.edge.length);
     this.total = new Float64Array(graph.edge.length);
@@ -52,19 +51,20 @@ export class PlateauFinder {
     });
     for (let farEnd = this.queue.pop(); farEnd !== undefined; farEnd = this.queue.pop()) {
       if (this.settled.has(farEnd)) continue;
-      const cost = tree.cost[farEnd] - tree.cost[this.settlePlateau(farEnd)];
+      const cost = tree.cost[farEnd] + driveS(this.map, farEnd) - tree.cost[this.settlePlateau(farEnd)];
       if (cost >= shortest) yield { path: this.pathThrough(farEnd), cost };
     }
   }
 
   /** Follows the first tree back from `farEnd` until it meets a cheaper path, and returns the plateau's near end. */
   private settlePlateau(farEnd: number): number {
-    const { tree, settled, index } = this;
+    const { tree, settled } = this;
+    const { graph, overlay } = this.map.routing;
     for (let state = farEnd; ; state = tree.parent[state]) {
       settled.add(state);
       const toGo = this.total[farEnd] - tree.cost[state];
-      this.offerJoining(index.graph.backward, false, state, toGo);
-      this.offerJoining(index.overlay.backward, true, state, toGo);
+      this.offerJoining(graph.backward, false, state, toGo);
+      this.offerJoining(overlay.backward, true, state, toGo);
       const parent = tree.parent[state];
       if (parent < 0 || settled.has(parent)) return state;
       this.next[parent] = state;

@@ -1,11 +1,10 @@
 import type FlatQueue from 'flatqueue';
-import { segmentOf } from '../pack';
 import { arcBetween, type Arcs } from './arcs';
 import { Tie } from './connectivity';
 import { queueFor } from './costSpreader';
 import { LowerBound, type Target } from './lowerBound';
 import { Marks } from './marks';
-import { type Ends, type Goal, type Origin, type Path, type RoutingMap, withoutSlivers } from './path';
+import { driveS, type Ends, type Goal, type Origin, type Path, type RoutingMap, withoutSlivers } from './path';
 import { Shortcuts } from './shortcuts';
 import { CLOSED, weighted, type Weights } from './weights';
 import type { ZoneTables } from './zoneTables';
@@ -54,7 +53,7 @@ export class SearchTree {
     this.origins = origins.filter(({ states }) => states.every(isOpen));
     this.goals = goals
       .filter(({ state }) => isOpen(state))
-      .map((goal) => ({ ...goal, tail: goal.penaltyS + this.driveS(goal.state, goal.endM) }));
+      .map((goal) => ({ ...goal, tail: goal.penaltyS + driveS(this.map, goal.state, goal.endM) }));
     if (this.origins.length === 0 || this.goals.length === 0) return null;
 
     const starts = this.origins.map(({ states }) => states[0]);
@@ -102,11 +101,6 @@ export class SearchTree {
     return this.best?.cost ?? Infinity;
   }
 
-  private driveS(state: number, metres: number): number {
-    const { graph, daySpeed } = this.map.routing;
-    return metres / daySpeed[segmentOf(graph.edge[state])];
-  }
-
   private markApproach(): void {
     const { graph, ties } = this.map.routing;
     const { start, other } = graph.backward;
@@ -128,7 +122,7 @@ export class SearchTree {
   // An origin's own states stay out of the tree, so a car can come round again to a goal just behind it.
   private setOff({ states, startM, penaltyS }: Origin, index: number): void {
     const { graph } = this.map.routing;
-    let cost = (penaltyS - this.driveS(states[0], startM)) * this.weightOf(states[0]);
+    let cost = (penaltyS - driveS(this.map, states[0], startM)) * this.weightOf(states[0]);
     states.forEach((state, i) => {
       if (i > 0) {
         const arc = arcBetween(graph, states[i - 1], state);

@@ -2,6 +2,7 @@ import type { RouteQuestion } from '@bjnav/core/api';
 import { turnAngle } from '@bjnav/core/geo';
 import { edgesLeaving, endNode, hasFlag, RoadFlag, type RoadGraph, segmentOf, startNode } from '../pack';
 import { MAX_APART_M } from './parallelRoads';
+import type { RoutingMap } from './path';
 import type { Spot } from './roadFinder';
 import { isExpressway } from './speeds';
 
@@ -46,10 +47,10 @@ export function isOnRoad(end: Whereabouts, spot: Spot): boolean {
   return driving && spot.gapM <= DRIFT_M;
 }
 
-function onRoadCost(roads: RoadGraph, { heading, startOn }: Whereabouts, edge: number): number {
+function onRoadCost({ roads, routing }: RoutingMap, { heading, startOn }: Whereabouts, edge: number): number {
   const expressway = isExpressway(roads, segmentOf(edge));
   const ramp = !expressway && hasFlag(roads, edge, RoadFlag.link);
-  const carriageway = hasFlag(roads, edge, RoadFlag.sideRoad) ? 'service' : 'main';
+  const carriageway = hasFlag(roads, edge, RoadFlag.sideRoad) || routing.parallelOffsetM[edge] < 0 ? 'service' : 'main';
   return (
     (expressway ? 0 : ON_ROAD.street) +
     (ramp ? ON_ROAD.ramp : 0) +
@@ -83,9 +84,9 @@ function wayInCost(roads: RoadGraph, end: Whereabouts, { edge, alongM }: Spot): 
 }
 
 /** How badly the spot suits the end, in metres. It is never less than the gap between them. */
-export function snapCost(roads: RoadGraph, end: Whereabouts, spot: Spot): number {
-  if (end.beyondMap) return spot.gapM + wayInCost(roads, end, spot);
+export function snapCost(map: RoutingMap, end: Whereabouts, spot: Spot): number {
+  if (end.beyondMap) return spot.gapM + wayInCost(map.roads, end, spot);
   const skew = skewOf(end, spot);
-  const roadCost = (isOnRoad(end, spot) ? onRoadCost : besideRoadCost)(roads, end, spot.edge);
+  const roadCost = isOnRoad(end, spot) ? onRoadCost(map, end, spot.edge) : besideRoadCost(map.roads, end, spot.edge);
   return spot.gapM + roadCost + skew * PER_DEGREE + (skew > ALIGNED_DEGREES ? WRONG_WAY : 0);
 }

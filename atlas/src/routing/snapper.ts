@@ -75,7 +75,7 @@ export class Snapper {
       const ranked = this.finder
         .spotsWithin(at, end.nearestRoadM + extraM)
         .filter(({ edge }) => usable(edge))
-        .map((spot) => ({ spot, cost: snapCost(this.pack.roads, end, spot) }))
+        .map((spot) => ({ spot, cost: snapCost(this.pack, end, spot) }))
         .sort((a, b) => a.cost - b.cost);
       const mostCost = ranked[0].cost + (isOnRoad(end, ranked[0].spot) ? TIE_M : OTHER_STREET_M);
       if (mostCost - end.nearestRoadM <= extraM) return ranked.filter(({ cost }) => cost <= mostCost);

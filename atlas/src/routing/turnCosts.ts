@@ -23,8 +23,13 @@ const RELUCTANCE_S = {
   enterCompound: 90,
 };
 
-const isJunction = ({ leavingStart }: RoadGraph, node: number): boolean =>
-  leavingStart[node + 1] - leavingStart[node] > 2;
+const armsAt = ({ leavingStart }: RoadGraph, node: number): number => leavingStart[node + 1] - leavingStart[node];
+const isJunction = (roads: RoadGraph, node: number): boolean => armsAt(roads, node) > 2;
+
+/** Nobody turns round on an expressway or a ramp that is mapped as one two-way line, until the map ends. */
+export const mayTurnBack = (roads: RoadGraph, edge: number): boolean =>
+  !(isExpressway(roads, segmentOf(edge)) || hasFlag(roads, edge, RoadFlag.link)) ||
+  armsAt(roads, endNode(roads, edge)) === 1;
 
 /** Whether going straight on means crossing a road busy enough to wait for. Few signals are mapped. */
 function crossesTraffic(roads: RoadGraph, { from, to }: Turn): boolean {

@@ -9,7 +9,7 @@ import {
   UNITS_PER_DEGREE,
 } from '../pack/roads';
 import { type TwoWayArcs, twoWayArcs } from './arcs';
-import { turnReluctanceS, turnWaitS } from './turnCosts';
+import { mayTurnBack, turnReluctanceS, turnWaitS } from './turnCosts';
 import { FORBIDDEN, TurnRestrictions } from './turnRestrictions';
 
 /**
@@ -90,7 +90,7 @@ export function buildTurnGraph(roads: RoadGraph, cells: readonly number[][], spe
     const driveS = roads.lengthM[segmentOf(from)] / speed[segmentOf(from)];
     for (let i = roads.leavingStart[node]; i < roads.leavingStart[node + 1]; i++) {
       const to = roads.leaving[i];
-      if (!isDrivable(roads, to)) continue;
+      if (!isDrivable(roads, to) || (to === reverseOf(from) && !mayTurnBack(roads, from))) continue;
       const history = restrictions.historyAfter(from, state - firstState[from], to);
       if (history === FORBIDDEN) continue;
       const turn = { from, to, angle: angleBetween(roads, from, to) };
