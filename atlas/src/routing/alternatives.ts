@@ -27,7 +27,7 @@ export class AlternativeFinder {
     private readonly map: RoutingMap,
     private readonly tree: SearchTree,
   ) {
-    this.plateaus = new PlateauFinder(map.routing, tree);
+    this.plateaus = new PlateauFinder(map, tree);
     this.taken = Array.from({ length: MOST_ROUTES }, () => new Marks(map.roads.lengthM.length));
   }
 
