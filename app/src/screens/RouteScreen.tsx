@@ -37,6 +37,7 @@ export function RouteScreen(): ReactElement {
         plan={plan}
         choice={choice}
         insets={{ top: cardHeight, right: 0, bottom: sheetHeight, left: 0 }}
+        pin={pin}
         onLongPress={setPin}
       />
       <MapOverlay onLayout={measureCard}>

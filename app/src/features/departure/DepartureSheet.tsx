@@ -128,7 +128,7 @@ export function DepartureSheet({ vehicle, departMs, onChoose, onClose }: Departu
 const styles = StyleSheet.create({
   pickers: { gap: spacing.xs },
   days: { flexGrow: 1 },
-  day: { flexGrow: 1, minWidth: sizes.control, minHeight: sizes.row },
+  day: { flexGrow: 1, minWidth: sizes.tightTarget, minHeight: sizes.row },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   sixth: { width: '16.66%' },
   notes: { gap: spacing.sm },

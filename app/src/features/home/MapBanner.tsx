@@ -21,8 +21,8 @@ export function MapBanner({ icon, tone, text, lines, trailing, ...rest }: MapBan
   return (
     <Tappable {...rest} style={styles.target}>
       <View style={[styles.banner, tone && { backgroundColor: colors.tone[tone].fill }]}>
-        <Icon name={icon} color={tone ? colors.tone[tone].mark : colors.accent} />
-        <Text variant="detail" medium={!!tone} color={tone} numberOfLines={lines} style={styles.text}>
+        <Icon name={icon} size={sizes.iconSmall} color={tone ? colors.tone[tone].mark : colors.accent} />
+        <Text variant="detail" color={tone} numberOfLines={lines} style={styles.text}>
           {text}
         </Text>
         {trailing}
@@ -39,8 +39,8 @@ const useStyles = makeStyles((colors) => ({
     minHeight: sizes.tile,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs + spacing.hair,
+    paddingHorizontal: spacing.sm + spacing.hair,
     paddingVertical: spacing.sm,
     borderRadius: corners.surface,
     backgroundColor: colors.surface,

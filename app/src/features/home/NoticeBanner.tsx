@@ -1,7 +1,7 @@
 import type { RestrictionPoint } from '@bjnav/core/api';
 import { type ReactElement, useState } from 'react';
 import { Pill, Row, Rows, Sheet } from '@/components/ui';
-import { POINT_ICONS, pointWords } from '@/features/points/pointWords';
+import { POINT_ICONS, pointTitle, pointWords } from '@/features/points/pointWords';
 import { useLanguage, useStrings } from '@/i18n';
 import { MapBanner } from './MapBanner';
 import { strings } from './strings';
@@ -22,7 +22,7 @@ export function NoticeBanner({ notices, onOpen }: NoticeBannerProps): ReactEleme
       <MapBanner
         testID="notice-banner"
         icon="megaphone-outline"
-        text={pointWords(first, null, lang).title}
+        text={pointTitle(first, lang)}
         lines={1}
         trailing={others.length > 0 ? <Pill tone="neutral" label={t.moreNotices(others.length)} /> : null}
         onPress={() => (others.length > 0 ? setListing(true) : onOpen(first.id))}

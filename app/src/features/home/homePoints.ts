@@ -1,7 +1,8 @@
 import type { PointKind, RestrictionPoint } from '@bjnav/core/api';
-import { matchesKinds, pointBinds, type Rulebook, type VehicleTraits } from '@bjnav/core/rules';
+import { type Language, matchesKinds, pointBinds, type Rulebook, type VehicleTraits } from '@bjnav/core/rules';
 import { addDays } from '@bjnav/core/time';
 import type { SceneMarker } from '@/features/mapView/scene';
+import { pointTitle } from '@/features/points/pointWords';
 
 const DAYS_OF_WARNING = 7;
 
@@ -36,10 +37,11 @@ export function pointMarkers(
   rulebook: Rulebook | null,
   vehicle: VehicleTraits | null,
   nowMs: number,
+  lang: Language,
 ): SceneMarker[] {
   return points.map((point) => {
-    const { id, kind, lat, lng, title } = point;
+    const { id, kind, lat, lng } = point;
     const binds = rulebook && vehicle && pointBinds(rulebook, point, vehicle, nowMs);
-    return { id, kind, lat, lng, label: title, emphasis: binds ? 'strong' : 'quiet' };
+    return { id, kind, lat, lng, label: pointTitle(point, lang), emphasis: binds ? 'strong' : 'quiet' };
   });
 }

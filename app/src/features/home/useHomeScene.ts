@@ -6,10 +6,12 @@ import { useMemo } from 'react';
 import { useAppSelector } from '@/app/hooks';
 import type { MapScene, SceneMarker } from '@/features/mapView/scene';
 import { selectPoints } from '@/features/reference/referenceSlice';
+import { pinMarkers } from '@/features/search/pin';
 import { selectSettings } from '@/features/settings/settingsSlice';
 import { useClosedZones } from '@/hooks/useClosedZones';
 import { useNow } from '@/hooks/useNow';
 import { useRulebook } from '@/hooks/useRulebook';
+import { useLanguage } from '@/i18n';
 import { pointMarkers, rankedNotices, shownPoints } from './homePoints';
 
 export interface HomeScene extends Pick<MapScene, 'lines' | 'zones' | 'markers'> {
@@ -22,16 +24,20 @@ export function useHomeScene(vehicle: VehicleTraits | null, selectedId: string |
   const all = useAppSelector(selectPoints);
   const { layers } = useAppSelector(selectSettings);
   const { rulebook } = useRulebook();
+  const lang = useLanguage();
   const nowMs = useNow();
   const today = beijingDate(nowMs);
 
   const points = useMemo(() => shownPoints(all, layers, today), [all, layers, today]);
   const notices = useMemo(() => rankedNotices(points, vehicle, today), [points, vehicle, today]);
-  const judged = useMemo(() => pointMarkers(points, rulebook, vehicle, nowMs), [points, rulebook, vehicle, nowMs]);
+  const judged = useMemo(
+    () => pointMarkers(points, rulebook, vehicle, nowMs, lang),
+    [points, rulebook, vehicle, nowMs, lang],
+  );
   const markers = useMemo(
     (): SceneMarker[] => [
       ...judged.map((marker): SceneMarker => (marker.id === selectedId ? { ...marker, emphasis: 'selected' } : marker)),
-      ...(pin ? [{ ...pin, id: 'pin', kind: 'end', emphasis: 'selected', label: '' } as const] : []),
+      ...pinMarkers(pin),
     ],
     [judged, selectedId, pin],
   );

@@ -48,11 +48,14 @@ function datesText({ source, validFrom, validTo }: RestrictionPoint, lang: Langu
   return strings[lang].dateRange(formatDate(validFrom, lang), validTo && formatDate(validTo, lang));
 }
 
+export const pointTitle = ({ title, titleEn }: RestrictionPoint, lang: Language): string =>
+  (lang === 'en' && titleEn) || title;
+
 export function pointWords(point: RestrictionPoint, rulebook: Rulebook | null, lang: Language): PointWords {
   const rule = findRule(rulebook, point.ruleId);
   return {
     kind: strings[lang].kinds[point.kind],
-    title: (lang === 'en' && point.titleEn) || point.title,
+    title: pointTitle(point, lang),
     text: (lang === 'en' && point.ruleEn) || point.rule,
     hours: rule ? ruleHours(rule, lang) : activeHoursText(point.activeHours, lang),
     vehicles: vehiclesText(point.appliesTo, lang),

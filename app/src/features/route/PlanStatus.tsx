@@ -1,5 +1,5 @@
 import type { RouteErrorCode } from '@bjnav/core/api';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, Note, Placeholder, Retry, Text } from '@/components/ui';
 import type { RoutePlan } from '@/hooks/useRoutePlan';
@@ -31,6 +31,8 @@ export function PlanStatus({
 }: PlanStatusProps): ReactElement {
   const t = useStrings(strings);
   const navigation = useNavigation();
+  // The screen stays mounted under Navigation, where a placeholder would pulse for the whole drive.
+  const focused = useIsFocused();
   const chooseButton = (field: EndField): ReactElement => (
     <Button icon="search" label={t.choose[field]} onPress={() => navigation.navigate('Search', { field })} />
   );
@@ -68,7 +70,7 @@ export function PlanStatus({
   return (
     <>
       <Text color="soft">{t.planning}</Text>
-      <Placeholder count={3} />
+      {focused && <Placeholder count={3} />}
     </>
   );
 }

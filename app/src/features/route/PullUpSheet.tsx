@@ -8,8 +8,8 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { corners, floating, makeStyles, sizes, spacing, strokes, timing } from '@/theme';
 
 /** At rest the sheet leaves at least the rest of its room to the map. */
-const MOST_AT_REST = 0.66;
-const GRIP_HEIGHT = spacing.gutter;
+const MOST_AT_REST = 0.62;
+const GRIP_HEIGHT = spacing.lg;
 
 interface PullUpSheetProps {
   /** All that shows at rest. */
@@ -71,7 +71,7 @@ export function PullUpSheet(props: PullUpSheetProps): ReactElement {
     <Animated.View testID="route-sheet" style={[styles.sheet, { height }]}>
       <GestureDetector gesture={pull(!!details)}>
         <View collapsable={false} style={styles.gripArea}>
-          <View style={styles.grip} />
+          {!!details && <View style={styles.grip} />}
         </View>
       </GestureDetector>
       <ScrollView ref={scroller} scrollEnabled={scrolls} tabIndex={scrolls ? 0 : undefined}>

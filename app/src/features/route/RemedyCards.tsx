@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useAppDispatch } from '@/app/hooks';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { corners, makeStyles, sizes, spacing, useColors } from '@/theme';
-import { CardStrip } from './CardStrip';
+
 import type { Remedy } from './remedies';
 import { departureChosen, endChosen, stationChosen } from './routeSlice';
 
 interface RemedyCardsProps {
   remedies: readonly Remedy[];
   vehicleId: string | undefined;
+  style: ViewStyle;
 }
 
-export function RemedyCards({ remedies, vehicleId }: RemedyCardsProps): ReactElement {
+export function RemedyCards({ remedies, vehicleId, style }: RemedyCardsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const dispatch = useAppDispatch();
@@ -35,9 +36,14 @@ export function RemedyCards({ remedies, vehicleId }: RemedyCardsProps): ReactEle
   }
 
   return (
-    <CardStrip>
+    <View style={style}>
       {remedies.map((remedy) => (
-        <Tappable key={remedy.kind} testID={`remedy-${remedy.kind}`} onPress={() => take(remedy)} style={styles.card}>
+        <Tappable
+          key={remedy.kind}
+          testID={`remedy-${remedy.kind}`}
+          onPress={() => take(remedy)}
+          style={[styles.card, remedy.kind !== 'wait' && styles.wraps]}
+        >
           <Icon name={remedy.icon} color={colors.accent} />
           <View style={styles.words}>
             <Text variant="detail" medium color="accent">
@@ -47,16 +53,18 @@ export function RemedyCards({ remedies, vehicleId }: RemedyCardsProps): ReactEle
               {remedy.detail}
             </Text>
           </View>
-          <Icon name="chevron-forward" size={sizes.iconSmall} color={colors.textSoft} />
+          {remedies.length === 1 && <Icon name="chevron-forward" size={sizes.iconSmall} color={colors.textSoft} />}
         </Tappable>
       ))}
-    </CardStrip>
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
+  wraps: { flexShrink: 1 },
   card: {
     flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,5 +74,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: corners.surface,
     backgroundColor: colors.field,
   },
-  words: { flexGrow: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import type { Route } from '@bjnav/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rows, Section, Tappable, Text } from '@/components/ui';
@@ -7,7 +8,13 @@ import { SpotRow } from './SpotRow';
 import { strings } from './strings';
 import type { RouteChoice, Spot } from './useRouteChoice';
 
-export function RouteDetails({ choice: { items, steps, showSpot } }: { choice: RouteChoice }): ReactElement {
+export function RouteDetails({
+  route,
+  choice: { items, steps, showSpot },
+}: {
+  route: Route;
+  choice: RouteChoice;
+}): ReactElement {
   const t = useStrings(strings);
   const list = (spots: readonly Spot[], testID: string): ReactElement => (
     <Rows>
@@ -26,7 +33,7 @@ export function RouteDetails({ choice: { items, steps, showSpot } }: { choice: R
   );
   return (
     <View style={styles.details}>
-      <Section title={t.restrictions}>
+      <Section title={t.restrictions(route.restrictionIds.length)}>
         {items.length > 0 ? (
           list(items, 'route-item')
         ) : (

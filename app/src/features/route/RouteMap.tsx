@@ -2,6 +2,7 @@ import type { LatLng } from '@bjnav/core/geo';
 import { type ReactElement, useMemo } from 'react';
 import type { Insets, SceneMarker } from '@/features/mapView/scene';
 import { SceneView } from '@/features/mapView/SceneView';
+import { pinMarkers } from '@/features/search/pin';
 import { useClosedZones } from '@/hooks/useClosedZones';
 import type { RoutePlan } from '@/hooks/useRoutePlan';
 import { useStrings } from '@/i18n';
@@ -15,10 +16,11 @@ interface RouteMapProps {
   plan: RoutePlan;
   choice: RouteChoice;
   insets: Insets;
+  pin: LatLng | null;
   onLongPress: (at: LatLng) => void;
 }
 
-export function RouteMap({ plan, choice, insets, onLongPress }: RouteMapProps): ReactElement {
+export function RouteMap({ plan, choice, insets, pin, onLongPress }: RouteMapProps): ReactElement {
   const t = useStrings(strings);
   const { draft, reply } = plan;
   const { here } = plan.circumstances;
@@ -39,13 +41,14 @@ export function RouteMap({ plan, choice, insets, onLongPress }: RouteMapProps): 
     [draft, here, t],
   );
   const markers = useMemo(
-    () => [...(route ? routeMarkers(route, items, spot?.id) : []), ...ends],
-    [route, items, spot, ends],
+    () => [...(route ? routeMarkers(route, items, spot?.id) : []), ...ends, ...pinMarkers(pin)],
+    [route, items, spot, ends, pin],
   );
 
-  const viewKey = [insets.top, insets.bottom, spot?.id].join();
-  const camera =
-    route && spot ? spanCamera(route, spot.spans, viewKey) : tripCamera(reply?.routes ?? [], ends, viewKey);
+  const camera = useMemo(
+    () => (route && spot ? spanCamera(route, spot.spans, spot.id) : tripCamera(reply?.routes ?? [], ends)),
+    [route, spot, reply, ends],
+  );
   return (
     <SceneView
       scene={{ lines, zones, markers, camera, insets, car: null }}

@@ -1,33 +1,44 @@
 import type { Route } from '@bjnav/core/api';
 import { formatDistance, formatDuration, verdictWords } from '@bjnav/core/phrases';
+import { HOUR_MS } from '@bjnav/core/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Icon, Tappable, Text, TONE_ICONS } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
+import { countText } from './routeItems';
 import { strings } from './strings';
+
+/** A card has room for one or two names, so it leaves out the roads that every option takes. */
+function tellingRoads({ via }: Route, routes: readonly Route[]): string[] {
+  const telling = via.filter((road) => routes.some((other) => !other.via.includes(road)));
+  return telling.length > 0 ? telling : via;
+}
 
 interface RouteOptionsProps {
   routes: readonly Route[];
   chosen: Route;
   onChoose: (routeId: string) => void;
+  style: ViewStyle;
+  cardStyle: ViewStyle;
 }
 
-export function RouteOptions({ routes, chosen, onChoose }: RouteOptionsProps): ReactElement {
+export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: RouteOptionsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const t = useStrings(strings);
   const lang = useLanguage();
   const nowMs = useNow();
+  const crowded = routes.length > 2 && routes.some(({ durationS }) => durationS * 1000 > HOUR_MS);
   return (
-    <View role="radiogroup" aria-label={t.options} style={styles.options}>
+    <View role="radiogroup" aria-label={t.options} style={style}>
       {routes.map((route) => {
         const selected = route === chosen;
         const { tone, label } = verdictWords(route, lang, nowMs);
         const duration = formatDuration(route.durationS, lang);
         const distance = formatDistance(route.distanceM, lang);
-        const count = t.restrictionCount(route.restrictionIds.length);
+        const count = countText(route, lang);
         return (
           <Tappable
             key={route.id}
@@ -36,10 +47,10 @@ export function RouteOptions({ routes, chosen, onChoose }: RouteOptionsProps): R
             aria-checked={selected}
             aria-label={[duration, distance, count, label, t.via(route.via)].join(', ')}
             onPress={() => onChoose(route.id)}
-            style={[styles.option, selected && styles.selected]}
+            style={[styles.option, cardStyle, selected && styles.selected]}
           >
             <View style={styles.figures}>
-              <Text medium color={selected ? 'accent' : 'text'}>
+              <Text medium variant={crowded ? 'detail' : 'body'} color={selected ? 'accent' : 'text'}>
                 {duration}
               </Text>
               <View style={styles.count}>
@@ -49,9 +60,12 @@ export function RouteOptions({ routes, chosen, onChoose }: RouteOptionsProps): R
                 </Text>
               </View>
             </View>
-            <Text variant="fine" color="soft" numberOfLines={1}>
-              {distance} · {t.via(route.via)}
-            </Text>
+            <View style={styles.way}>
+              <Text variant="fine">{distance}</Text>
+              <Text variant="fine" color="soft" numberOfLines={1} style={styles.via}>
+                {t.via(tellingRoads(route, routes))}
+              </Text>
+            </View>
           </Tappable>
         );
       })}
@@ -60,10 +74,11 @@ export function RouteOptions({ routes, chosen, onChoose }: RouteOptionsProps): R
 }
 
 const useStyles = makeStyles((colors) => ({
-  options: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  way: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  via: { flexGrow: 1, width: sizes.mainAction },
   option: {
-    flex: 1,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: corners.surface,
     borderWidth: strokes.thin,
     borderColor: colors.border,

@@ -1,23 +1,17 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { StatementLine } from '@/features/statement/StatementLine';
 import type { DeviceLocation } from '@/hooks/useLocation';
 import type { RoutePlan } from '@/hooks/useRoutePlan';
-import { useStrings } from '@/i18n';
 import { spacing } from '@/theme';
 import { PlanStatus } from './PlanStatus';
 import { PullUpSheet } from './PullUpSheet';
-import { remediesFor } from './remedies';
-import { RemedyCards } from './RemedyCards';
 import { RouteActions } from './RouteActions';
 import { RouteDetails } from './RouteDetails';
-import { RouteOptions } from './RouteOptions';
+import { RouteSummary } from './RouteSummary';
 import { SpotRow } from './SpotRow';
 import { SpotStepper } from './SpotStepper';
-import { strings } from './strings';
 import type { RouteChoice } from './useRouteChoice';
-import { Verdict } from './Verdict';
 
 type SheetProps = ComponentProps<typeof PullUpSheet>;
 
@@ -30,8 +24,7 @@ interface RouteSheetProps extends Pick<SheetProps, 'room' | 'openHeight' | 'onRe
 
 /** The answer: the verdict with its options, one spot along the route, or why there is no route yet. */
 export function RouteSheet({ plan, choice, location, locatable, ...frame }: RouteSheetProps): ReactElement {
-  const t = useStrings(strings);
-  const { reply, draft, car, circumstances } = plan;
+  const { reply } = plan;
   const { route, spot } = choice;
 
   function content(): Pick<SheetProps, 'summary' | 'footer'> {
@@ -56,21 +49,8 @@ export function RouteSheet({ plan, choice, location, locatable, ...frame }: Rout
         footer: <SpotStepper spot={spot} choice={choice} />,
       };
     }
-    const remedies = remediesFor(reply, draft.bySubwayTo, circumstances.lang, circumstances.nowMs);
     return {
-      summary: (
-        <View style={styles.summary}>
-          <Verdict route={route} />
-          {remedies.length > 0 && <RemedyCards remedies={remedies} vehicleId={car?.id} />}
-          <RouteOptions routes={reply.routes} chosen={route} onChoose={choice.choose} />
-          <View style={styles.smallPrint}>
-            <Text variant="fine" color="soft">
-              {t.estimates}
-            </Text>
-            <StatementLine />
-          </View>
-        </View>
-      ),
+      summary: <RouteSummary plan={plan} reply={reply} route={route} choice={choice} />,
       footer: <RouteActions key={plan.key} plan={plan} route={route} choice={choice} location={location} />,
     };
   }
@@ -79,7 +59,7 @@ export function RouteSheet({ plan, choice, location, locatable, ...frame }: Rout
     <PullUpSheet
       {...frame}
       {...content()}
-      details={route && <RouteDetails choice={choice} />}
+      details={route && <RouteDetails route={route} choice={choice} />}
       open={choice.detailsOpen}
       onOpenChange={choice.openDetails}
     />
@@ -87,7 +67,5 @@ export function RouteSheet({ plan, choice, location, locatable, ...frame }: Rout
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm, paddingBottom: spacing.xs },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  smallPrint: { paddingHorizontal: spacing.lg },
 });

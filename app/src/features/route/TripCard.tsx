@@ -96,7 +96,7 @@ export function TripCard({ plan: { draft, car, circumstances }, locatable }: Tri
           <TripChip
             testID="route-vehicle"
             icon="car-outline"
-            label={t.noVehicle}
+            label={t.addVehicle}
             onPress={() => navigation.navigate('VehicleForm')}
           />
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Tappable, Text } from '@/components/ui';
 import { sizes, spacing, useColors } from '@/theme';
 
@@ -18,7 +18,9 @@ export function TripChip({ icon, label, name, children, ...rest }: TripChipProps
   return (
     <Tappable {...rest} aria-label={name} style={styles.chip}>
       {icon && <Icon name={icon} color={colors.accent} />}
-      {children ?? (
+      {children ? (
+        <View>{children}</View>
+      ) : (
         <Text variant="detail" medium style={styles.label}>
           {label}
         </Text>

@@ -25,9 +25,14 @@ export function Verdict({ route }: { route: Route }): ReactElement {
             {label}
           </Heading>
         </View>
-        <Text variant="detail" color="soft" style={styles.shrinks}>
-          {t.arrival(beijingClock(arrivalMs(route)))}
-        </Text>
+        <View style={styles.arrival}>
+          <Text variant="fine" medium>
+            {t.arrival(beijingClock(arrivalMs(route)))}
+          </Text>
+          <Text variant="fine" color="soft">
+            {t.estimates}
+          </Text>
+        </View>
       </View>
       <Text variant="detail" aria-live="polite">
         {sentence}
@@ -37,14 +42,15 @@ export function Verdict({ route }: { route: Route }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  verdict: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  verdict: { gap: spacing.xs },
   headline: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   label: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinks: { flexShrink: 1 },
+  arrival: { maxWidth: '50%', alignItems: 'flex-end' },
 });

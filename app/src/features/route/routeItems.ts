@@ -3,6 +3,7 @@ import { formatDay, formatDistance, formatMoment, ruleHours, weekdayName } from 
 import {
   encounters,
   type Language,
+  matchesKinds,
   type Rule,
   type Rulebook,
   type Span,
@@ -99,26 +100,51 @@ function zoneItems(route: Route, pieces: ZonePiece[], wording: Wording): RouteIt
   });
 }
 
-function pointItem({ point, alongM, passAt, binds, facesCar }: RoutePoint, wording: Wording): RouteItem {
-  const { reasons } = strings[wording.lang];
-  const { title, hours, text, vehicles } = pointWords(point, wording.rulebook, wording.lang);
-  const spans = [{ fromM: alongM, toM: alongM }];
+/** Why a point is no restriction on this trip, or null when it is one. */
+function whyHarmless({ point, binds, facesCar }: RoutePoint): 'otherWay' | 'exempt' | 'passedBy' | 'forAll' | null {
+  if (!facesCar) return 'otherWay';
+  if (point.kind !== 'restriction' && point.appliesTo.length === 0) return 'forAll';
+  if (!binds) return 'exempt';
   // A zone's entry is listed only when the route passes it by, since entering lists the zone instead.
-  const passedBy = point.source === 'rules' && point.ruleId !== null;
-  const applies = point.appliesTo.length > 0 ? reasons.appliesAs(vehicles) : reasons.applies;
-  const forThisCar = !binds ? reasons.exempt : passedBy ? reasons.passedBy : applies;
-  const bindingTone = point.kind === 'restriction' && !passedBy ? 'restricted' : 'info';
-  return {
+  return point.source === 'rules' ? 'passedBy' : null;
+}
+
+function pointItem(passed: RoutePoint, wording: Wording): RouteItem {
+  const { point, alongM, passAt } = passed;
+  const { reasons } = strings[wording.lang];
+  const { kind, title, hours, text, vehicles } = pointWords(point, wording.rulebook, wording.lang);
+  const spans = [{ fromM: alongM, toM: alongM }];
+  const item = {
     id: point.id,
+    icon: POINT_ICONS[point.kind],
+    passing: passingText(spans, passAt, wording),
     spans,
     title,
     hours,
     text,
-    tone: binds && facesCar ? bindingTone : 'neutral',
-    icon: POINT_ICONS[point.kind],
-    passing: passingText(spans, passAt, wording),
-    reason: !facesCar ? reasons.otherWay : wording.vehicle ? forThisCar : vehicles,
   };
+
+  const harmless = whyHarmless(passed);
+  if (harmless === 'forAll' || (harmless === 'exempt' && !wording.vehicle)) {
+    return { ...item, tone: passed.binds ? 'info' : 'neutral', reason: `${kind} · ${vehicles}` };
+  }
+  if (harmless === 'exempt' && wording.vehicle && !matchesKinds(point.appliesTo, wording.vehicle)) {
+    return { ...item, tone: 'neutral', reason: reasons.otherVehicles(vehicles) };
+  }
+  if (harmless) return { ...item, tone: harmless === 'passedBy' ? 'info' : 'neutral', reason: reasons[harmless] };
+  const reason = point.appliesTo.length > 0 ? reasons.appliesAs(vehicles) : reasons.applies;
+  return { ...item, tone: point.kind === 'restriction' ? 'restricted' : 'info', reason };
+}
+
+/** The route's count of restrictions, with how many of them bind the car when not all do. */
+export function countText({ restrictionIds, points, verdict, doubts }: Route, lang: Language): string {
+  const count = restrictionIds.length;
+  const harmless = points.filter((passed) => restrictionIds.includes(passed.point.id) && whyHarmless(passed)).length;
+  const t = strings[lang];
+  if (count > 0 && doubts.includes('noVehicle')) return t.restrictionCount(count);
+  // A plain zero would read as clear.
+  if (verdict === 'unknown') return t.knownCount(count - harmless);
+  return harmless === 0 ? t.restrictionCount(count) : t.bindingCount(count - harmless, count);
 }
 
 /** Zones and points in driving order. A rule is listed once, however many stretches and entry points it has. */

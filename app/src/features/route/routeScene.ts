@@ -47,16 +47,15 @@ export function joinedSpans(spans: readonly Span[]): Span[] {
   return result;
 }
 
-export function routeMarkers(
-  { points }: Route,
-  items: readonly RouteItem[],
-  shownId: string | undefined,
-): SceneMarker[] {
-  return points.flatMap(({ point: { id, kind, lat, lng } }) => {
-    const item = items.find((listed) => listed.id === id);
-    if (!item) return [];
-    const emphasis = id === shownId ? 'selected' : item.tone === 'neutral' ? 'quiet' : 'strong';
-    return { id, kind, lat, lng, emphasis, label: item.title };
+/** A marker for each listed point, and one where the route drives into a closed zone. */
+export function routeMarkers(route: Route, items: readonly RouteItem[], shownId: string | undefined): SceneMarker[] {
+  const line = measureLine(route.polyline);
+  return items.flatMap(({ id, tone, title, spans: [{ fromM }] }) => {
+    const point = route.points.find((passed) => passed.point.id === id)?.point;
+    if (!point && (tone !== 'restricted' || fromM === 0)) return [];
+    const { lat, lng } = point ?? positionAt(line, fromM);
+    const emphasis = id === shownId ? 'selected' : tone === 'neutral' ? 'quiet' : 'strong';
+    return { id, kind: point?.kind ?? 'restriction', lat, lng, emphasis, label: title };
   });
 }
 
@@ -70,10 +69,10 @@ export function spanCamera(route: Route, spans: readonly Span[], key: string): S
 }
 
 /** Fits the routes and the trip's ends, or as many ends as are known. */
-export function tripCamera(routes: readonly Route[], ends: readonly LatLng[], viewKey: string): SceneCamera {
+export function tripCamera(routes: readonly Route[], ends: readonly LatLng[]): SceneCamera {
   const vertices = [...ends.map(({ lat, lng }): Vertex => [lat, lng]), ...routes.flatMap(({ polyline }) => polyline)];
   const bounds = boundsOf(vertices);
-  const key = `${viewKey}:${Object.values(bounds).join()}`;
+  const key = Object.values(bounds).join();
   if (measureLine(vertices).lengthM >= SHORTEST_FIT_M) return { mode: 'fit', key, bounds };
   return { mode: 'center', key, center: ends[0] ?? CENTRAL_BEIJING, zoom: ends.length > 1 ? JUNCTION_ZOOM : CITY_ZOOM };
 }

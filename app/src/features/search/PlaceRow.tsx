@@ -15,15 +15,22 @@ interface PlaceRowProps {
 
 export function PlaceRow({ icon, tone, name, address, distance, ...rest }: PlaceRowProps): ReactElement {
   const styles = useStyles();
-  const detail = [distance, address].filter(Boolean).join(' · ');
+
   return (
     <Tappable {...rest} style={styles.row}>
       <IconTile name={icon} tone={tone} />
       <View style={styles.words}>
-        <Text numberOfLines={2}>{name}</Text>
-        {!!detail && (
+        <View style={styles.headline}>
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="fine" color="soft">
+            {distance}
+          </Text>
+        </View>
+        {!!address && (
           <Text variant="detail" color="soft" numberOfLines={2}>
-            {detail}
+            {address}
           </Text>
         )}
       </View>
@@ -33,6 +40,8 @@ export function PlaceRow({ icon, tone, name, address, distance, ...rest }: Place
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
   words: {
     flex: 1,
     justifyContent: 'center',

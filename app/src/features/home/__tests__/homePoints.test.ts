@@ -31,7 +31,7 @@ test("puts this car's notices in force first", () => {
 test('stresses the markers that bind the car now', () => {
   const points = [point('a', { ruleId: 'tail-local' }), point('b', { ruleId: 'core-ban' })];
   const emphasis = (clock: string) =>
-    pointMarkers(points, rulebook, localCar, wednesday(clock)).map((marker) => marker.emphasis);
+    pointMarkers(points, rulebook, localCar, wednesday(clock), 'en').map((marker) => marker.emphasis);
   expect(emphasis('10:00')).toEqual(['strong', 'quiet']);
   expect(emphasis('20:00')).toEqual(['quiet', 'quiet']);
 });

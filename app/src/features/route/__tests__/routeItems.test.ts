@@ -2,7 +2,7 @@ import type { RestrictionPoint, Route } from '@bjnav/core/api';
 import { measureLine } from '@bjnav/core/geo';
 import type { VehicleTraits } from '@bjnav/core/rules';
 import { beijingInstant, beijingIso } from '@bjnav/core/time';
-import { routeItems } from '../routeItems';
+import { countText, routeItems } from '../routeItems';
 import { routeLines } from '../routeScene';
 import { hebeiCar, localCar, point, rulebook, tenKilometres, through, wednesday } from './trips';
 
@@ -34,11 +34,19 @@ const visit = tenKilometres(hebeiCar, nowMs, {
 test('lists zones and points in driving order, each rule once, with why it binds this car', () => {
   expect(itemsOf(visit, hebeiCar).map(({ title, tone, reason }) => [title, tone, reason])).toEqual([
     ['Entry permit required', 'restricted', 'This car has no permit for 6 Jan'],
-    ['bus lane', 'info', 'Applies to this car'],
+    ['bus lane', 'info', 'Camera · All vehicles'],
     ['Non-local tail-number restriction', 'restricted', 'Tail number 6 is restricted on Wed'],
-    ['no trucks', 'neutral', 'Does not apply to this car at that time'],
+    ['no trucks', 'neutral', 'Only for trucks'],
     ['northbound', 'neutral', 'For traffic going the other way'],
   ]);
+});
+
+test('counts every point, and says how many bind the car when not all do', () => {
+  const countWith = (points: Route['points']) => countText(tenKilometres(localCar, nowMs, { points }), 'en');
+  const closure = passed(point('closure'), 1000);
+  expect(countWith([closure])).toBe('1 restriction');
+  expect(countWith([closure, passed(point('no trucks'), 2000, false)])).toBe('1 of 2 applies');
+  expect(countText(tenKilometres(null, nowMs), 'en')).toBe('0 known');
 });
 
 test('gives a zone its distance, time of passing and hours', () => {
