@@ -4,12 +4,16 @@ export const mapStrokes = {
   other: 5,
   edge: 1.5,
   zone: 1.5,
-  dashes: [1.3, 0.6],
+  avenue: 3,
+  dashes: [1.8, 0.55],
   zoneDashes: [4, 3],
 } as const;
 
 /** The pictures in assets/markers. */
 export const MARKER_PIXELS_PER_POINT = 3;
 
-/** Turns the pale tiles' lightness round and keeps their hues. */
-export const nightTiles = { darkest: 0.05, lightest: 0.92, saturation: -0.3 } as const;
+/** Turns the pale tiles' lightness round and keeps their hues. The ground shows through as a tint. */
+export const nightTiles = { darkest: 0.06, lightest: 1, saturation: -0.25, opacity: 0.8 } as const;
+
+/** Among streets a zone fills the screen, so its tint fades between these zooms. */
+export const zoneFade = { fromZoom: 12, toZoom: 15, opacity: 0.4 } as const;

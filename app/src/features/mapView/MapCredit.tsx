@@ -30,7 +30,8 @@ export function MapCredit({ maps, insets }: { maps: MapStamp[]; insets: Insets }
 const useStyles = makeStyles((colors) => ({
   corner: {
     position: 'absolute',
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.hair,
     padding: spacing.xs,
     pointerEvents: 'none',

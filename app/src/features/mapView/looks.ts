@@ -9,23 +9,20 @@ export interface Stroke {
 }
 
 /** From the bottom up. */
-export const LINE_ROLES: SceneLine['role'][] = ['other', 'chosen', 'caveat', 'restricted', 'driven'];
 export const ZONE_TONES: SceneZone['tone'][] = ['uncertain', 'closed'];
+export const LINE_ROLES: SceneLine['role'][] = [...ZONE_TONES, 'other', 'chosen', 'caveat', 'restricted', 'driven'];
 
-/** A line is an edge with a core on it. */
-export function lineStrokes(role: SceneLine['role'], { map }: Colors): Stroke[] {
+/** A route is an edge with a core on it. A restricted one also has dashes, so that it differs by more than colour. */
+export function lineStrokes(role: SceneLine['role'], colors: Colors): Stroke[] {
+  if (role === 'closed' || role === 'uncertain')
+    return [{ ...zoneLook(role, colors).outline, width: mapStrokes.avenue }];
+  const { map } = colors;
   const width = role === 'other' ? mapStrokes.other : mapStrokes.chosen;
-  const edge = {
-    other: map.otherEdge,
-    chosen: map.chosenEdge,
-    driven: map.driven,
-    caveat: map.chosenEdge,
-    restricted: map.halo,
-  }[role];
-  return [
-    { color: edge, width: width + 2 * mapStrokes.edge },
-    { color: map[role], width, dashes: role === 'restricted' ? mapStrokes.dashes : undefined },
-  ];
+  const edge = { color: map[`${role}Edge`], width: width + 2 * mapStrokes.edge };
+  const core = { color: map[role], width };
+  return role === 'restricted'
+    ? [edge, { color: map.restrictedGap, width }, { ...core, dashes: mapStrokes.dashes }]
+    : [edge, core];
 }
 
 export const zoneLook = (tone: SceneZone['tone'], { map }: Colors): { fill: string; outline: Stroke } =>

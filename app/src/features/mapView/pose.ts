@@ -25,7 +25,7 @@ function leaveRoom({ top, right, bottom, left }: Insets, { width, height }: Size
 }
 
 function zoomToFit({ south, west, north, east }: Bounds, clear: Size): number {
-  const lessMarkers = (points: number): number => Math.max(points / 2, points - 2 * sizes.tile);
+  const lessMarkers = (points: number): number => Math.max(points / 2, points - 2 * sizes.tightTarget);
   const fittingWorld = Math.min(
     lessMarkers(clear.width) / (worldX(east) - worldX(west)),
     lessMarkers(clear.height) / (worldY(south) - worldY(north)),

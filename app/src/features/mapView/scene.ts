@@ -3,8 +3,8 @@ import type { Bounds, LatLng, Vertex } from '@bjnav/core/geo';
 
 export interface SceneLine {
   id: string;
-  /** `restricted` is red and dashed, and `caveat` amber. */
-  role: 'other' | 'chosen' | 'driven' | 'caveat' | 'restricted';
+  /** `restricted` is red and dashed, and `caveat` amber. A zone's tone marks an avenue, which is no part of a route. */
+  role: 'other' | 'chosen' | 'driven' | 'caveat' | 'restricted' | SceneZone['tone'];
   vertices: readonly Vertex[];
 }
 

@@ -1,9 +1,9 @@
 import { worldX, worldY } from '@bjnav/core/tiles';
 import { sizes } from '@/theme';
 import type { SceneMarker } from './scene';
-import { type Size, type Viewport, worldPoints } from './viewport';
+import { MAX_ZOOM, type Size, type Viewport, worldPoints } from './viewport';
 
-const STREET_ZOOM = 13;
+const STREET_ZOOM = 15;
 const NEIGHBOURS = [0, -1, 1];
 /** Markers just off the screen are kept, so that a short pan shows them at once. */
 const MARGIN = 2 * sizes.target;
@@ -18,8 +18,9 @@ export function importanceOf(marker: SceneMarker): number {
 }
 
 /**
- * Leaves each marker room for a thumb, and more over the whole city. A marker that binds the car is never hidden by
- * one that does not. The choice ignores where the map is, so markers hold still as it pans. The most important is last.
+ * Leaves each marker room for a thumb, until the closest zooms show them all. A marker that binds the car is never
+ * hidden by one that does not. The choice ignores where the map is, so markers hold still as it pans.
+ * The most important comes last.
  */
 export function thinMarkers(markers: readonly SceneMarker[], zoom: number): SceneMarker[] {
   const cellsAcross = worldPoints(zoom) / (sizes.tightTarget * (zoom < STREET_ZOOM ? 1.4 : 1));
@@ -35,7 +36,7 @@ export function thinMarkers(markers: readonly SceneMarker[], zoom: number): Scen
           taken.get(cellAt(x + dx, y + dy))?.some((other) => Math.hypot(other[0] - x, other[1] - y) < 1),
         ),
       );
-      if (crowded && importanceOf(marker) !== ALWAYS) return false;
+      if (crowded && zoom <= MAX_ZOOM - 1 && importanceOf(marker) !== ALWAYS) return false;
       taken.set(cellAt(x, y), [...(taken.get(cellAt(x, y)) ?? []), [x, y]]);
       return true;
     })

@@ -83,7 +83,7 @@ export function layOutAlong(text: string, style: LabelStyle, track: Track, middl
   const step = (style.size * LETTER_SPACING * chord) / Math.max(Math.abs(dx), Math.abs(dy));
   const half = (step * text.length) / 2;
   if (half + style.size > LABEL_REACH || middle < half || middle + half > track.length) return null;
-  const direction = Math.sign(Math.abs(dx) > 0.8 * Math.abs(dy) ? dx : dy);
+  const direction = Math.sign(Math.abs(dx) > Math.abs(dy) ? dx : dy);
   const letters = [...text].map((letter, i): [string, Spot] => [
     letter,
     track.at(middle + direction * step * (i - (text.length - 1) / 2)),

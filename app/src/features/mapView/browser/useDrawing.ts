@@ -31,4 +31,11 @@ export function useDrawing(map: LibreMap, { scene, tiles }: CanvasProps): void {
     map.setStyle(style, { diff: false });
     return () => loaded.unsubscribe();
   }, [map, tiles, colors]);
+
+  useEffect(() => {
+    // MapLibre does not ask again for a tile that failed.
+    const refill = (): void => Object.keys(map.getStyle()?.sources ?? {}).forEach((id) => map.refreshTiles(id));
+    window.addEventListener('online', refill);
+    return () => window.removeEventListener('online', refill);
+  }, [map]);
 }

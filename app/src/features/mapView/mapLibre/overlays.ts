@@ -1,7 +1,7 @@
 import type { Vertex } from '@bjnav/core/geo';
 import type { FeatureCollection } from 'geojson';
 import type { FillLayerSpecification, LineLayerSpecification } from 'maplibre-gl';
-import type { Colors } from '@/theme';
+import { type Colors, zoneFade } from '@/theme';
 import { LINE_ROLES, lineStrokes, type Stroke, ZONE_TONES, zoneLook } from '../looks';
 import type { MapScene } from '../scene';
 
@@ -37,7 +37,24 @@ const zoneOverlays = ZONE_TONES.map((tone): Overlay => ({
   layers(colors) {
     const { fill, outline } = zoneLook(tone, colors);
     return [
-      { id: tone, source: tone, type: 'fill', paint: { 'fill-color': fill, 'fill-antialias': false } },
+      {
+        id: tone,
+        source: tone,
+        type: 'fill',
+        paint: {
+          'fill-color': fill,
+          'fill-antialias': false,
+          'fill-opacity': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            zoneFade.fromZoom,
+            1,
+            zoneFade.toZoom,
+            zoneFade.opacity,
+          ],
+        },
+      },
       strokeLayer(tone, outline, 0),
     ];
   },

@@ -7,6 +7,7 @@ import { type Colors, nightTiles } from '@/theme';
 const NIGHT = {
   'raster-brightness-min': nightTiles.lightest,
   'raster-brightness-max': nightTiles.darkest,
+  'raster-opacity': nightTiles.opacity,
   'raster-hue-rotate': 180,
   'raster-saturation': nightTiles.saturation,
 };
