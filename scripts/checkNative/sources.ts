@@ -1,20 +1,26 @@
 import assert from 'node:assert/strict';
+import { extname } from 'node:path';
+import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { APP_DIR } from '../build/expo';
 import { filesIn, readText } from './files';
+
+const GRAMMARS = { '.swift': swift, '.kt': kotlin };
 
 /** The parser marks what it could not read, and stands in for a missing token with an empty one. */
 const faultsIn = (node: SgNode): SgNode[] =>
   node.kind() === 'ERROR' || node.text() === '' ? [node] : node.children().flatMap(faultsIn);
 
 export function checkSources(): void {
-  registerDynamicLanguage({ swift });
+  registerDynamicLanguage(GRAMMARS);
   const files = ['modules', 'targets']
     .flatMap((folder) => filesIn(APP_DIR, folder))
-    .filter((file) => file.endsWith('.swift'));
+    .filter((file) => extname(file) in GRAMMARS);
   const faults = files.flatMap((file) =>
-    faultsIn(parse('swift', readText(APP_DIR, file)).root()).map((node) => `${file}:${node.range().start.line + 1}`),
+    faultsIn(parse(extname(file), readText(APP_DIR, file)).root()).map(
+      (node) => `${file}:${node.range().start.line + 1}`,
+    ),
   );
   assert.deepEqual(faults, [], `Syntax errors at ${faults.join(', ')}`);
 

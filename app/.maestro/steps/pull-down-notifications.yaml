@@ -1,0 +1,3 @@
+appId: ${APP_ID}
+---
+- swipe: { start: '25%, 0%', end: '25%, 70%' }

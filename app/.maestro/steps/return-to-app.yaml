@@ -1,0 +1,4 @@
+appId: ${APP_ID}
+---
+- pressKey: Home
+- launchApp: { stopApp: false }

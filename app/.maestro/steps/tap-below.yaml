@@ -1,0 +1,7 @@
+appId: ${APP_ID}
+---
+- scrollUntilVisible:
+    element:
+      id: ${ID}
+- tapOn:
+    id: ${ID}
