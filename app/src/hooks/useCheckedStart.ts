@@ -20,7 +20,7 @@ export interface CheckedStart {
 
 /**
  * Judges the chosen route for leaving this instant from where the car is, then starts it or asks first.
- * Mount it once for each question: unmounting, like leaving the screen, drops a check that is under way.
+ * Mount it once for each question and choice of roads: unmounting, like leaving the screen, drops a check that is under way.
  */
 export function useCheckedStart({ draft, circumstances }: RoutePlan, chosen: Route, fix: Fix | null): CheckedStart {
   const startTrip = useStartTrip();

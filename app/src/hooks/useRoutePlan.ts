@@ -1,12 +1,13 @@
 import { type RouteQuestion, routeQueryString, type RouteReply, type Vehicle } from '@bjnav/core/api';
 import { distanceM } from '@bjnav/core/geo';
 import type { Fix } from '@bjnav/core/guidance';
+import { MINUTE_MS } from '@bjnav/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppSelector } from '@/app/hooks';
 import { type Circumstances, type Gap, questionFor } from '@/features/route/question';
-import { departureMs, replyAsOf } from '@/features/route/rejudge';
+import { replyAsOf } from '@/features/route/rejudge';
 import { type RouteState, selectTripDraft } from '@/features/route/routeSlice';
 import { useLanguage } from '@/i18n';
 import { routeApi } from '@/services/api/route';
@@ -15,7 +16,7 @@ import { useChosenCar } from './useChosenCar';
 import { useNow } from './useNow';
 
 const REPLAN_AFTER_M = 200;
-const REFRESH_AFTER_MS = 30_000;
+const REFRESH_AFTER_MS = { now: MINUTE_MS / 2, later: 15 * MINUTE_MS };
 
 export interface RoutePlan {
   draft: RouteState;
@@ -51,13 +52,19 @@ export function useRoutePlan(fix: Fix | null): RoutePlan {
   const [question, gap]: [RouteQuestion, null] | [null, Gap] =
     typeof asked === 'string' ? [null, asked] : [asked, null];
   // `currentData`, unlike `data`, is never the reply to an earlier question.
-  const { currentData, error, isFetching, refetch } = routeApi.useRouteQuery(question ?? skipToken, {
+  const {
+    currentData,
+    fulfilledTimeStamp = nowMs,
+    error,
+    isFetching,
+    refetch,
+  } = routeApi.useRouteQuery(question ?? skipToken, {
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });
 
   const leavingNow = question !== null && question.departMs === undefined;
-  const due = live && leavingNow && !!currentData && nowMs - departureMs(currentData.routes[0]) > REFRESH_AFTER_MS;
+  const due = live && !!question && nowMs - fulfilledTimeStamp > REFRESH_AFTER_MS[leavingNow ? 'now' : 'later'];
   useEffect(() => {
     if (due) void refetch();
   }, [due, nowMs, refetch]);

@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from '@/theme';
+import { sizes, textScale } from '@/theme';
 
 /** True on a small phone, and on any phone whose text is set large enough to crowd the map. */
 export function useShortScreen(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < sizes.shortScreen;
+  return useWindowDimensions().height / textScale() < sizes.shortScreen;
 }

@@ -25,7 +25,7 @@ export function MapBanner({ icon, tone, text, lines, trailing, ...rest }: MapBan
         <Text variant="detail" color={tone} numberOfLines={lines} style={styles.text}>
           {text}
         </Text>
-        {trailing}
+        {trailing && <View>{trailing}</View>}
       </View>
     </Tappable>
   );

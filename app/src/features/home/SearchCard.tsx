@@ -5,7 +5,7 @@ import { Icon, Tappable, Text } from '@/components/ui';
 import { VehicleSheet } from '@/features/route/VehicleSheet';
 import { PlateBadge } from '@/features/vehicles/PlateBadge';
 import { useStrings } from '@/i18n';
-import { corners, floating, makeStyles, sizes, spacing, useColors } from '@/theme';
+import { corners, floating, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
 import { strings } from './strings';
 
 export function SearchCard({ car, onSearch }: { car: Vehicle | null; onSearch: () => void }): ReactElement {
@@ -37,7 +37,14 @@ export function SearchCard({ car, onSearch }: { car: Vehicle | null; onSearch: (
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { ...floating, flexDirection: 'row', borderRadius: corners.sheet, backgroundColor: colors.surface },
+  card: {
+    ...floating,
+    flexDirection: 'row',
+    borderRadius: corners.sheet,
+    borderWidth: strokes.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   search: {
     flex: 1,
     minHeight: sizes.control,

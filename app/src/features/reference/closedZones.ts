@@ -18,9 +18,11 @@ export function closedZones(
     for (const fact of facts) certainByFact.set(fact, certainByFact.get(fact) || certain);
   }
 
+  // With all Beijing closed, further tints would only bury the map.
+  const whole = shapes.filter(({ fact }) => fact === 'municipality' && certainByFact.get(fact));
   const zones: SceneZone[] = [];
   const lines: SceneLine[] = [];
-  for (const { fact, kind, parts } of shapes) {
+  for (const { fact, kind, parts } of whole.length > 0 ? whole : shapes) {
     const certain = certainByFact.get(fact);
     if (certain === undefined) continue;
     parts.forEach((part, index) => {

@@ -41,7 +41,8 @@ export function PullUpSheet(props: PullUpSheetProps): ReactElement {
   const restingHeight = Math.round(
     frameHeight + Math.min(summaryHeight, Math.max(room * MOST_AT_REST - frameHeight, sizes.mainAction)),
   );
-  const scrolls = open || restingHeight < frameHeight + summaryHeight;
+  const cutOff = open || restingHeight < frameHeight + summaryHeight;
+  const scrolls = details ? open : cutOff;
   const target = open ? openHeight : restingHeight;
 
   useEffect(() => onRestingHeight(restingHeight), [onRestingHeight, restingHeight]);
@@ -84,7 +85,7 @@ export function PullUpSheet(props: PullUpSheetProps): ReactElement {
       </ScrollView>
       <View
         onLayout={measureFooter}
-        style={[styles.footer, scrolls && styles.ruled, { paddingBottom: bottom + spacing.sm }]}
+        style={[styles.footer, cutOff && styles.ruled, { paddingBottom: bottom + spacing.sm }]}
       >
         {footer}
       </View>

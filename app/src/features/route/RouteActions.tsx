@@ -9,7 +9,7 @@ import type { RoutePlan } from '@/hooks/useRoutePlan';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useStartTrip } from '@/hooks/useStartTrip';
 import { useStrings } from '@/i18n';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, textIsLarge } from '@/theme';
 import { departureOf } from './question';
 import { StartQuestion } from './StartQuestion';
 import { strings } from './strings';
@@ -90,9 +90,9 @@ export function RouteActions({
 
 function SideAction({ icon, label, ...rest }: Action & { icon: IconName }): ReactElement {
   return (
-    <Tappable {...rest} style={styles.side}>
+    <Tappable {...rest} aria-label={label} style={styles.side}>
       <Icon name={icon} size={sizes.iconLarge} />
-      <Text variant="fine">{label}</Text>
+      {!textIsLarge() && <Text variant="fine">{label}</Text>}
     </Tappable>
   );
 }

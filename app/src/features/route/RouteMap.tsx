@@ -1,3 +1,4 @@
+import type { Route } from '@bjnav/core/api';
 import type { LatLng } from '@bjnav/core/geo';
 import { type ReactElement, useMemo } from 'react';
 import type { Insets, SceneMarker } from '@/features/mapView/scene';
@@ -20,16 +21,18 @@ interface RouteMapProps {
   onLongPress: (at: LatLng) => void;
 }
 
+/** From departure to arrival, or on to a close call's deadline, so that the zone to beat is tinted too. */
+function timeThatMatters(route: Route | undefined): [fromMs: number, toMs: number] {
+  if (!route) return [0, 0];
+  return [departureMs(route), Math.max(arrivalMs(route), route.closeCall ? Date.parse(route.closeCall.deadline) : 0)];
+}
+
 export function RouteMap({ plan, choice, insets, pin, onLongPress }: RouteMapProps): ReactElement {
   const t = useStrings(strings);
   const { draft, reply } = plan;
   const { here } = plan.circumstances;
   const { route, items, spot } = choice;
-  const { zones } = useClosedZones(
-    route?.schedule.closures,
-    route ? departureMs(route) : 0,
-    route ? arrivalMs(route) : 0,
-  );
+  const { zones } = useClosedZones(route?.schedule.closures, ...timeThatMatters(route));
   const lines = useMemo(() => (reply && route ? routeLines(reply.routes, route, items) : []), [reply, route, items]);
   const ends = useMemo(
     () =>

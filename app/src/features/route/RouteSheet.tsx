@@ -51,7 +51,15 @@ export function RouteSheet({ plan, choice, location, locatable, ...frame }: Rout
     }
     return {
       summary: <RouteSummary plan={plan} reply={reply} route={route} choice={choice} />,
-      footer: <RouteActions key={plan.key} plan={plan} route={route} choice={choice} location={location} />,
+      footer: (
+        <RouteActions
+          key={[plan.key, ...route.via].join()}
+          plan={plan}
+          route={route}
+          choice={choice}
+          location={location}
+        />
+      ),
     };
   }
 
@@ -59,7 +67,7 @@ export function RouteSheet({ plan, choice, location, locatable, ...frame }: Rout
     <PullUpSheet
       {...frame}
       {...content()}
-      details={route && <RouteDetails route={route} choice={choice} />}
+      details={route && !spot && <RouteDetails route={route} choice={choice} />}
       open={choice.detailsOpen}
       onOpenChange={choice.openDetails}
     />

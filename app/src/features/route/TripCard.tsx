@@ -125,7 +125,13 @@ export function TripCard({ plan: { draft, car, circumstances }, locatable }: Tri
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { ...floating, borderRadius: corners.sheet, backgroundColor: colors.surface },
+  card: {
+    ...floating,
+    borderRadius: corners.sheet,
+    borderWidth: strokes.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   oneLine: { paddingRight: spacing.sm, borderBottomWidth: strokes.thin, borderColor: colors.border },
   twoLines: { paddingTop: spacing.sm },

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Heading, Icon, Text, TONE_ICONS } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
-import { sizes, spacing, useColors } from '@/theme';
+import { sizes, spacing, textIsLarge, useColors } from '@/theme';
 import { arrivalMs } from './rejudge';
 import { strings } from './strings';
 
@@ -16,6 +16,17 @@ export function Verdict({ route }: { route: Route }): ReactElement {
   const nowMs = useNow();
   const colors = useColors();
   const { tone, label, sentence } = verdictWords(route, lang, nowMs);
+  const beside = !textIsLarge();
+  const arrival = (
+    <View style={beside && styles.arrival}>
+      <Text variant="fine" medium>
+        {t.arrival(beijingClock(arrivalMs(route)))}
+      </Text>
+      <Text variant="fine" color="soft">
+        {t.estimates}
+      </Text>
+    </View>
+  );
   return (
     <View testID="route-verdict" style={styles.verdict}>
       <View style={styles.headline}>
@@ -25,18 +36,12 @@ export function Verdict({ route }: { route: Route }): ReactElement {
             {label}
           </Heading>
         </View>
-        <View style={styles.arrival}>
-          <Text variant="fine" medium>
-            {t.arrival(beijingClock(arrivalMs(route)))}
-          </Text>
-          <Text variant="fine" color="soft">
-            {t.estimates}
-          </Text>
-        </View>
+        {beside && arrival}
       </View>
       <Text variant="detail" aria-live="polite">
         {sentence}
       </Text>
+      {!beside && arrival}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   matchesKinds,
   type Rule,
   type Rulebook,
+  type Schedule,
   type Span,
   type VehicleTraits,
   type Violation,
@@ -101,15 +102,20 @@ function zoneItems(route: Route, pieces: ZonePiece[], wording: Wording): RouteIt
 }
 
 /** Why a point is no restriction on this trip, or null when it is one. */
-function whyHarmless({ point, binds, facesCar }: RoutePoint): 'otherWay' | 'exempt' | 'passedBy' | 'forAll' | null {
+function whyHarmless(
+  { point, binds, facesCar, passAt }: RoutePoint,
+  { closures }: Schedule,
+): 'otherWay' | 'exempt' | 'passedBy' | 'forAll' | null {
   if (!facesCar) return 'otherWay';
   if (point.kind !== 'restriction' && point.appliesTo.length === 0) return 'forAll';
-  if (!binds) return 'exempt';
-  // A zone's entry is listed only when the route passes it by, since entering lists the zone instead.
-  return point.source === 'rules' ? 'passedBy' : null;
+  if (point.source !== 'rules') return binds ? null : 'exempt';
+  // Driving into a closed zone lists the zone, so a listed entry is either open or only passed.
+  const passMs = Date.parse(passAt);
+  const periods = closures.find(({ ruleId }) => ruleId === point.ruleId)?.periods;
+  return periods?.some(({ fromMs, toMs }) => fromMs <= passMs && passMs < toMs) ? 'passedBy' : 'exempt';
 }
 
-function pointItem(passed: RoutePoint, wording: Wording): RouteItem {
+function pointItem(passed: RoutePoint, schedule: Schedule, wording: Wording): RouteItem {
   const { point, alongM, passAt } = passed;
   const { reasons } = strings[wording.lang];
   const { kind, title, hours, text, vehicles } = pointWords(point, wording.rulebook, wording.lang);
@@ -124,7 +130,7 @@ function pointItem(passed: RoutePoint, wording: Wording): RouteItem {
     text,
   };
 
-  const harmless = whyHarmless(passed);
+  const harmless = whyHarmless(passed, schedule);
   if (harmless === 'forAll' || (harmless === 'exempt' && !wording.vehicle)) {
     return { ...item, tone: passed.binds ? 'info' : 'neutral', reason: `${kind} · ${vehicles}` };
   }
@@ -137,9 +143,11 @@ function pointItem(passed: RoutePoint, wording: Wording): RouteItem {
 }
 
 /** The route's count of restrictions, with how many of them bind the car when not all do. */
-export function countText({ restrictionIds, points, verdict, doubts }: Route, lang: Language): string {
+export function countText({ restrictionIds, points, schedule, verdict, doubts }: Route, lang: Language): string {
   const count = restrictionIds.length;
-  const harmless = points.filter((passed) => restrictionIds.includes(passed.point.id) && whyHarmless(passed)).length;
+  const harmless = points.filter(
+    (passed) => restrictionIds.includes(passed.point.id) && whyHarmless(passed, schedule),
+  ).length;
   const t = strings[lang];
   if (count > 0 && doubts.includes('noVehicle')) return t.restrictionCount(count);
   // A plain zero would read as clear.
@@ -152,6 +160,6 @@ export function routeItems(route: Route, wording: Wording): RouteItem[] {
   const pieces = zonePieces(route);
   const points = route.points
     .filter(({ point }) => !pieces.some(({ ruleId }) => ruleId === point.ruleId))
-    .map((passed) => pointItem(passed, wording));
+    .map((passed) => pointItem(passed, route.schedule, wording));
   return [...zoneItems(route, pieces, wording), ...points].sort((a, b) => a.spans[0].fromM - b.spans[0].fromM);
 }

@@ -120,7 +120,7 @@ export const strings = defineStrings({
     earliestLawful: '最早不受限行的时间',
     noDetour: '届时无需绕行',
     driveTo: (station: string) => `开到${station}`,
-    thenSubway: (duration: string, parking: boolean) => `${duration}后换乘地铁${parking ? '，地图标有停车场' : ''}`,
+    thenSubway: (duration: string, parking: boolean) => `${duration}后换地铁${parking ? '，有停车场' : ''}`,
     bySubway: (place: string) => `再乘地铁前往${place}`,
     driveAllTheWay: '点按改回全程驾车',
     permits: { withinSixRing: '六环内进京证', sixRing: '六环外进京证' },

@@ -4,7 +4,7 @@ import { beijingInstant } from '@bjnav/core/time';
 import { hebeiCar, localCar, rulebook, wednesday } from '@/features/route/__tests__/trips';
 import { closedZones } from '../closedZones';
 
-const shapes = ['ring2.inside', 'ring5.inside', 'avenue.fuxing'].map((fact): FactShape => ({
+const shapes = ['municipality', 'ring2.inside', 'ring5.inside', 'avenue.fuxing'].map((fact): FactShape => ({
   fact,
   kind: fact.startsWith('avenue') ? 'line' : 'area',
   parts: [[]],
@@ -22,8 +22,13 @@ test('tints a zone from the minute it closes until the minute it opens', () => {
   expect(clocks.map((clock) => drawn(localCar, wednesday(clock)))).toEqual([[], tinted, tinted, []]);
 });
 
-test('draws a closed avenue as a line', () => {
-  expect(drawn(hebeiCar, wednesday('22:00'))).toEqual(['ring2.inside:0 closed', 'avenue.fuxing:0 restricted']);
+test('tints all Beijing for a car with no permit, and the core with its avenues once it has one', () => {
+  const permits = [{ type: 'withinSixRing', from: '2027-01-03', to: '2027-01-09' } as const];
+  expect(drawn(hebeiCar, wednesday('22:00'))).toEqual(['municipality:0 closed']);
+  expect(drawn({ ...hebeiCar, permits }, wednesday('22:00'))).toEqual([
+    'ring2.inside:0 closed',
+    'avenue.fuxing:0 restricted',
+  ]);
 });
 
 test('tints a zone amber when the rotation is not published', () => {

@@ -49,6 +49,13 @@ test('counts every point, and says how many bind the car when not all do', () =>
   expect(countText(tenKilometres(null, nowMs), 'en')).toBe('0 known');
 });
 
+test('does not call the entry of a closed zone open because the route passes it by', () => {
+  const points = [passed(point('entry', { ruleId: 'tail-local', source: 'rules' }), 2000, false)];
+  const reasonFor = (car: VehicleTraits) => itemsOf(tenKilometres(car, nowMs, { points }), car)[0].reason;
+  expect(reasonFor(localCar)).toBe('Closed to this car. The route keeps out');
+  expect(reasonFor({ ...localCar, tail: 7 })).toBe('Does not apply to this car at that time');
+});
+
 test('gives a zone its distance, time of passing and hours', () => {
   expect(itemsOf(visit, hebeiCar)[2]).toMatchObject({
     passing: 'After 2.0 km · about 10:04 · for 5.0 km',
