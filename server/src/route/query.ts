@@ -6,7 +6,6 @@ import { readPermit } from './readPermit';
 
 const MAX_PERMITS = 200;
 const MAX_SPEED_MPS = 100;
-const DEFINING_TRAITS = ['nonlocal', 'energy', 'truck'] as const;
 const LIKE_DEPART_AT = /^(?!departAt$).*([Dd]epart|DEPART)|^(at|time|date)$/;
 
 const numberField = readWith(readNumber);
@@ -38,21 +37,21 @@ export const routeQuerySchema = z
     tail: optional(numberField.pipe(z.int().min(0).max(9)).describe('0 to 9')),
     permit: optional(permitsField.describe('TYPE:FROM:TO')),
   })
-  // A guess at a missing trait, or a misspelt time taken for now, could call a restricted trip clear.
+  // A guess at where the car is registered, or a misspelt time taken for now, could call a restricted trip clear.
   .superRefine((query, context) => {
     const refuse = (name: string, message: string): void => context.addIssue({ code: 'custom', path: [name], message });
     for (const name of Object.keys(query)) if (LIKE_DEPART_AT.test(name)) refuse(name, 'The parameter is departAt');
-    if (![...DEFINING_TRAITS, 'tail', 'permit'].some((name) => query[name] !== undefined)) return;
-    for (const name of DEFINING_TRAITS) if (query[name] === undefined) refuse(name, 'Required to judge a vehicle');
+    const describesVehicle = ['energy', 'truck', 'tail', 'permit'].some((name) => query[name] !== undefined);
+    if (describesVehicle && query.nonlocal === undefined) refuse('nonlocal', 'Required to judge a vehicle');
   });
 
 export function traitsIn({
   nonlocal,
-  energy,
-  truck,
+  energy = 'fuel',
+  truck = false,
   tail,
   permit,
 }: z.infer<typeof routeQuerySchema>): VehicleTraits | null {
-  if (nonlocal === undefined || energy === undefined || truck === undefined) return null;
+  if (nonlocal === undefined) return null;
   return { nonlocal, energy, truck, tail: tail ?? null, permits: permit ?? [] };
 }

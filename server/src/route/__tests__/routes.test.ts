@@ -36,6 +36,10 @@ it.each(['2027-01-06T08:00:00%2B08:00', '2027-01-06T08:00:00+08:00', '2027-01-06
   },
 );
 
+it('takes a vehicle for a passenger car on fuel unless told otherwise', async () => {
+  expect(await brokenIds('nonlocal=false&tail=6')).toEqual(['tail-local']);
+});
+
 it('counts every permit given, for its own area and dates', async () => {
   const outer = 'permit=sixRing:2027-01-04:2027-01-10';
   expect(await brokenIds(VISITOR)).toEqual(['permit-any', 'permit-inner']);
@@ -52,8 +56,7 @@ it.each(['', 'vehicleId=&departAt=&tail=&heading=-1', LOCAL])('does not say clea
 });
 
 it.each([
-  ['tail=2', 'nonlocal: Required'],
-  ['nonlocal=false&energy=fuel&tail=2', 'truck: Required'],
+  ['energy=fuel&tail=2', 'nonlocal: Required'],
   [`${LOCAL}&nonlocal=true&tail=2`, 'nonlocal'],
   [`${LOCAL}&tail=12`, 'tail'],
   [`${VISITOR}&permit=withinSixRing`, 'its type and dates'],
