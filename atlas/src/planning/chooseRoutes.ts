@@ -1,3 +1,4 @@
+import type { Period } from '@bjnav/core/rules';
 import { CLOSED, MOST_ROUTES } from '../routing';
 import { bestFirst, type Candidate, judgeCourse } from './candidate';
 import { barriersInForce } from './closeSearchJudge';
@@ -22,11 +23,8 @@ export function chooseRoutes(journey: Journey, occasion: Occasion, best: Candida
   const latestMs = departMs + 1000 * SLOWEST_ALTERNATIVE * best.durationS;
   // The best route may keep out of a ban by luck. The others are made to.
   const stance = new Map(best.stance);
-  for (const barrier of barriersInForce(
-    journey,
-    occasion,
-    ({ fromMs, toMs }) => fromMs < latestMs && toMs > departMs,
-  )) {
+  const onTheWay = ({ fromMs, toMs }: Period): boolean => fromMs < latestMs && toMs > departMs;
+  for (const barrier of barriersInForce(journey, occasion, onTheWay)) {
     if (!best.course.stretches.some((stretch) => liesIn(stretch, barrier))) stance.set(barrier, CLOSED);
   }
 

@@ -1,6 +1,7 @@
 import { type Encounter, encounters, FASTEST_PACE, passingMs } from '@bjnav/core/rules';
 import { MINUTE_MS } from '@bjnav/core/time';
 import { type Candidate, judgeCourse } from './candidate';
+import { chooseRoutes } from './chooseRoutes';
 import { closeSearchJudge, type Outcome } from './closeSearchJudge';
 import type { Journey } from './journey';
 import { LOOK_AHEAD_MS, type Occasion, postponed } from './occasion';
@@ -8,27 +9,36 @@ import { LOOK_AHEAD_MS, type Occasion, postponed } from './occasion';
 /** A detour shorter than this is not worth waiting to be spared. */
 const NOTABLE_DETOUR_S = 60;
 
-const firstLifting = (obstacles: Encounter[]): number =>
-  Math.min(...obstacles.filter(({ closure }) => closure.kind === 'ban').map(({ period }) => period.toMs));
+const isBan = ({ closure }: Encounter): boolean => closure.kind === 'ban';
 
-function staysClearWhenFast({ course, timeline, judgement }: Candidate, { schedule }: Occasion): boolean {
+const firstLifting = (obstacles: Encounter[]): number =>
+  Math.min(...obstacles.filter(isBan).map(({ period }) => period.toMs));
+
+function bansMetWhenFast({ course, timeline }: Candidate, { schedule }: Occasion): Encounter[] {
   const timesS = Array.from(timeline.timesS, (seconds) => seconds * FASTEST_PACE);
-  const hurried = encounters({ stretches: course.stretches, schedule, timeline: { ...timeline, timesS } });
-  return judgement.verdict === 'clear' && hurried.every(({ closure }) => closure.kind !== 'ban');
+  return encounters({ stretches: course.stretches, schedule, timeline: { ...timeline, timesS } }).filter(isBan);
 }
 
+const isSurelyClear = (candidate: Candidate, occasion: Occasion): boolean =>
+  candidate.judgement.verdict === 'clear' && bansMetWhenFast(candidate, occasion).length === 0;
+
 /** A car that starts outside the zone can leave before the ban lifts, by as much as it surely needs to get there. */
-function withHeadStart(journey: Journey, asked: Occasion, { course, stance, timeline }: Candidate): number {
-  const liftMs = timeline.departMs;
+function withHeadStart(journey: Journey, asked: Occasion, atLifting: Candidate): number {
+  const liftMs = atLifting.timeline.departMs;
   const lifting = asked.schedule.closures.filter(
     ({ kind, periods }) => kind === 'ban' && periods.some(({ toMs }) => toMs === liftMs),
   );
-  const entry = course.stretches.find((stretch) => lifting.some(({ zoneId }) => zoneId === stretch.zoneId));
-  const headStartMs = FASTEST_PACE * (passingMs(timeline, entry?.fromM ?? 0) - liftMs);
+  const entry = atLifting.course.stretches.find((stretch) => lifting.some(({ zoneId }) => zoneId === stretch.zoneId));
+  const headStartMs = FASTEST_PACE * (passingMs(atLifting.timeline, entry?.fromM ?? 0) - liftMs);
+
+  let route = atLifting;
   for (let minutes = Math.floor(headStartMs / MINUTE_MS); minutes > 0; minutes--) {
     const earlier = postponed(asked, liftMs - minutes * MINUTE_MS);
     if (earlier.departMs <= asked.departMs) continue;
-    if (staysClearWhenFast(judgeCourse(journey, course, stance, earlier), earlier)) return earlier.departMs;
+    if (!isSurelyClear(judgeCourse(journey, route.course, route.stance, earlier), earlier)) continue;
+    // The route that the driver would then be given may be another, which reaches the zone sooner.
+    [route] = chooseRoutes(journey, earlier, closeSearchJudge(journey, earlier).best);
+    if (isSurelyClear(route, earlier)) return earlier.departMs;
   }
   return liftMs;
 }
@@ -39,16 +49,16 @@ function withHeadStart(journey: Journey, asked: Occasion, { course, stance, time
  */
 export function findClearFrom(journey: Journey, asked: Occasion, now: Outcome): number | null {
   if (asked.doubts.length > 0) return null;
-  const isBetter = ({ course, stance, judgement }: Candidate): boolean => {
-    if (judgement.verdict !== 'clear') return false;
-    if (now.best.judgement.verdict !== 'clear') return true;
-    // Timed at the same hour, or every route would seem shorter at night.
-    return judgeCourse(journey, course, stance, asked).durationS <= now.best.durationS - NOTABLE_DETOUR_S;
-  };
-  for (let liftMs = firstLifting(now.obstacles); liftMs <= asked.departMs + LOOK_AHEAD_MS;) {
+  // Timed at the hour asked for, or every route would seem shorter at night.
+  const isWorthWaitingFor = ({ course, stance }: Candidate): boolean =>
+    now.best.judgement.verdict !== 'clear' ||
+    judgeCourse(journey, course, stance, asked).durationS <= now.best.durationS - NOTABLE_DETOUR_S;
+
+  let liftMs = firstLifting(now.obstacles);
+  while (liftMs <= asked.departMs + LOOK_AHEAD_MS) {
     const { best, obstacles } = closeSearchJudge(journey, postponed(asked, liftMs));
-    if (isBetter(best)) return withHeadStart(journey, asked, best);
-    liftMs = firstLifting(obstacles);
+    if (isSurelyClear(best, asked) && isWorthWaitingFor(best)) return withHeadStart(journey, asked, best);
+    liftMs = firstLifting([...obstacles, ...bansMetWhenFast(best, asked)]);
   }
   return null;
 }

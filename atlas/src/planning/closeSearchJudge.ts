@@ -10,6 +10,8 @@ const MOST_COMBINED = 6;
 
 /** For a ban that starts or lifts on the way: the fastest route, one that leans away, and the least time in its zone. */
 const RACING_WEIGHTS = [1, 2, 100];
+/** A ban that lifts later than this many times the trip's length is one that holds throughout. */
+const LONGEST_RACE = 2;
 
 export interface Outcome {
   best: Candidate;
@@ -51,9 +53,8 @@ function strictestStances(journey: Journey, whenOpen: Stance): Stance[] {
 
 /** Stances that might get out before a ban starts, or arrive after it lifts, where the best so far does not. */
 function racingStances({ zones }: Journey, { departMs }: Occasion, best: Candidate, strictest: Stance[]): Stance[] {
-  const changing = best.met.filter(
-    ({ period }) => period.fromMs > departMs || period.toMs < departMs + 2000 * best.durationS,
-  );
+  const latestMs = departMs + 1000 * LONGEST_RACE * best.durationS;
+  const changing = best.met.filter(({ period }) => period.fromMs > departMs || period.toMs < latestMs);
   const raced = zones.barriers.filter((barrier) => changing.some(({ stretch }) => liesIn(stretch, barrier)));
   if (raced.length === 0) return [];
   return strictest.flatMap((stance) =>
@@ -70,6 +71,7 @@ export function closeSearchJudge(journey: Journey, occasion: Occasion): Outcome 
   const attempt = (stances: Stance[]): void => {
     for (const stance of stances) {
       const course = journey.best(stance);
+      // The later of two equals wins, since its search tree is still at hand for the alternatives.
       if (course) tried.unshift(judgeCourse(journey, course, stance, occasion));
     }
     tried.sort(bestFirst);
@@ -77,6 +79,7 @@ export function closeSearchJudge(journey: Journey, occasion: Occasion): Outcome 
 
   const neverLifts = ({ fromMs, toMs, certain }: Period): boolean =>
     certain && fromMs <= occasion.departMs && toMs >= occasion.schedule.toMs;
+  // The barriers met so far. Those that never lift are known without a search.
   const whenOpen = new Map(
     barriersInForce(journey, occasion, neverLifts).map((barrier) => [barrier, barrier.certain ? BAN_WEIGHT : 1]),
   );

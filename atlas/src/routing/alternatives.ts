@@ -1,4 +1,4 @@
-import { segmentOf } from '../pack';
+import { hasFlag, RoadClass, RoadFlag, segmentOf } from '../pack';
 import { arcBetween } from './arcs';
 import { Marks } from './marks';
 import type { Path, RoutingMap } from './path';
@@ -8,15 +8,20 @@ import type { SearchTree } from './searchTree';
 
 export const MOST_ROUTES = 3;
 
-/** The search widens in rounds, and most trips have their three routes after the first. */
+/** The search widens round by round, each run only while fewer than `routes` are found. */
 const ROUNDS = [
-  { extraCost: 0.08, mostShared: 0.65, routes: 3 },
-  { extraCost: 0.18, mostShared: 0.72, routes: 3 },
+  { extraCost: 0.06, mostShared: 0.65, routes: 3 },
+  { extraCost: 0.12, mostShared: 0.7, routes: 3 },
+  { extraCost: 0.22, mostShared: 0.72, routes: 3 },
   { extraCost: 0.35, mostShared: 0.75, routes: 2 },
 ];
 
 /** Of the part that a route does not share with the best, this much must be plateau. */
 const PLATEAU_SHARE = 0.15;
+
+/** The further from both ends, the larger the roads that an alternative keeps to. */
+const smallestRoadAt = (fromNearerEndS: number): number =>
+  fromNearerEndS < 300 ? RoadClass.track : fromNearerEndS < 900 ? RoadClass.tertiary : RoadClass.secondary;
 
 export class AlternativeFinder {
   private readonly plateaus: PlateauFinder;
@@ -45,7 +50,7 @@ export class AlternativeFinder {
     for (const round of ROUNDS) {
       if (routes >= round.routes) return;
       const limit = best.cost + round.extraCost * scale;
-      tree.widen(limit);
+      tree.widen(limit, this.follows);
       for (const { path, cost } of this.plateaus.find(limit, PLATEAU_SHARE * (1 - round.mostShared) * scale)) {
         const shares = this.taken.slice(0, routes).map((segments) => this.sharedPart(path, segments));
         if (Math.max(...shares) > round.mostShared || cost < PLATEAU_SHARE * (1 - shares[0]) * scale) continue;
@@ -54,6 +59,15 @@ export class AlternativeFinder {
       }
     }
   }
+
+  private readonly follows = (state: number, fromNearerEndS: number): boolean => {
+    const { roads, routing } = this.map;
+    const edge = routing.graph.edge[state];
+    return (
+      roads.roadClass[segmentOf(edge)] <= smallestRoadAt(fromNearerEndS) ||
+      hasFlag(roads, edge, RoadFlag.link | RoadFlag.sideRoad)
+    );
+  };
 
   private plainCost({ states }: Path): number {
     const { graph } = this.map.routing;

@@ -12,9 +12,14 @@ export interface TwoWayArcs {
   backward: Arcs;
 }
 
+export const neighbours = ({ start, other }: Arcs, state: number): Int32Array =>
+  other.subarray(start[state], start[state + 1]);
+
 /** The onward arc between two states that have one. */
-export const arcBetween = ({ onward }: TwoWayArcs, from: number, to: number): number =>
-  onward.other.indexOf(to, onward.start[from]);
+export function arcBetween({ onward }: TwoWayArcs, from: number, to: number): number {
+  for (let arc = onward.start[from]; arc < onward.start[from + 1]; arc++) if (onward.other[arc] === to) return arc;
+  throw new Error(`No arc leads from state ${from} to ${to}.`);
+}
 
 export function twoWayArcs(start: Int32Array, other: readonly number[], cost: readonly number[]): TwoWayArcs {
   const backward = {

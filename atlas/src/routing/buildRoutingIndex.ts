@@ -1,3 +1,4 @@
+import { factBits } from '@bjnav/core/rules';
 import { hasFlag, RoadFlag, type RoadGraph, segmentOf } from '../pack/roads';
 import { findTies, Tie, Use } from './connectivity';
 import { buildLandmarks } from './landmarks';
@@ -9,6 +10,7 @@ import { daySpeeds } from './speeds';
 import { buildTurnGraph, type TurnGraph } from './turnGraph';
 
 const CELL_NODES = 160;
+const CITY = factBits(['ring6.inside']);
 
 /** What is worked out for routing at import. It depends on the roads and their facts, and never on rules. */
 export interface RoutingIndex {
@@ -58,7 +60,7 @@ export function buildRoutingIndex(roads: RoadGraph, cellNodes = CELL_NODES): Rou
       ...new Set(factSet.subarray(cellStart[cell], end)),
     ]),
     ties,
-    landmarks: buildLandmarks(graph, ties),
+    landmarks: buildLandmarks(graph, ties, (state) => (factSets[factSet[state]] & CITY) !== 0),
     roadTree,
     parallelOffsetM: findParallelRoads(roads, finder),
   };

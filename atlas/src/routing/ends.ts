@@ -1,4 +1,5 @@
 import { hasFlag, RoadFlag, segmentOf } from '../pack';
+import { neighbours } from './arcs';
 import type { Ends, Origin, RoutingMap } from './path';
 import type { Spot } from './roadFinder';
 import type { Snap } from './snapper';
@@ -13,7 +14,7 @@ const REACTION_S = 6;
 /** The state that a car comes to if the driver does nothing at the next junction. */
 function straightOn({ roads, routing: { graph } }: RoutingMap, state: number): number | undefined {
   const from = graph.edge[state];
-  return [...graph.onward.other.subarray(graph.onward.start[state], graph.onward.start[state + 1])]
+  return [...neighbours(graph.onward, state)]
     .map((next) => ({ next, from, to: graph.edge[next], angle: angleBetween(roads, from, graph.edge[next]) }))
     .filter(({ to, angle }) => Math.abs(angle) <= STRAIGHT_DEGREES && !hasFlag(roads, to, RoadFlag.endsOnly))
     .sort((a, b) => turnReluctanceS(roads, a) - turnReluctanceS(roads, b) || Math.abs(a.angle) - Math.abs(b.angle))

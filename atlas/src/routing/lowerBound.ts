@@ -33,7 +33,7 @@ export class LowerBound {
   /** Set when the closures cut every target off from the main network. */
   private readonly cutOffTies: Uint8Array | null;
 
-  constructor(index: RoutingIndex, tables: ZoneTables, weights: Weights, starts: number[], targets: Target[]) {
+  constructor(index: RoutingIndex, tables: ZoneTables, weights: Weights, starts: number[], targets: readonly Target[]) {
     const least = (valueOf: (target: Target) => number): number =>
       targets.reduce((lowest, target) => Math.min(lowest, valueOf(target)), Infinity);
     this.rows = index.landmarks;
@@ -59,7 +59,7 @@ export class LowerBound {
   }
 
   /** The bound as if no road were weighted. */
-  unweighted(state: number): number {
+  private unweighted(state: number): number {
     const { rows, goalRow } = this;
     let bound = 0;
     for (let column = 0, cell = state * COLUMNS; column < COLUMNS; column++, cell++) {

@@ -1,4 +1,4 @@
-import { type TwoWayArcs, twoWayArcs } from './arcs';
+import { neighbours, type TwoWayArcs, twoWayArcs } from './arcs';
 import { Tie } from './connectivity';
 import { CostSpreader, FAR } from './costSpreader';
 import type { TurnGraph } from './turnGraph';
@@ -41,10 +41,7 @@ export function buildOverlay({ onward, backward, cell, cellStart }: TurnGraph, t
     };
 
     for (let entry = first; entry < end; entry++) {
-      if (
-        ties[entry] & Tie.main &&
-        backward.other.subarray(backward.start[entry], backward.start[entry + 1]).some(isOutside)
-      ) {
+      if (ties[entry] & Tie.main && neighbours(backward, entry).some(isOutside)) {
         for (let state = first; state < end; state++)
           costs[state] = ties[state] & Tie.main && state !== entry ? FAR : 0;
         spreader.spread(costs, [entry]);

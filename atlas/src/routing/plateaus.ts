@@ -79,7 +79,7 @@ export class PlateauFinder {
       if (!tree.reached.has(joining) || settled.has(joining) || joining === tree.parent[state]) continue;
       const total = tree.cost[joining] + weighted(cost[arc], tree.weightOf(joining), weight) + toGo;
       if (total > this.limit || tree.shortcuts.leadFrom(joining) !== areShortcuts) continue;
-      if (tree.mayTurn(joining, state)) this.offer(joining, state, total);
+      if (tree.approach.allows(joining, state)) this.offer(joining, state, total);
     }
   }
 

@@ -1,6 +1,7 @@
 import { distanceM, type LatLng } from '@bjnav/core/geo';
 import { type MapPack, reverseOf } from '../pack';
 import { AlternativeFinder } from './alternatives';
+import { neighbours } from './arcs';
 import { Tie } from './connectivity';
 import { endsBetween } from './ends';
 import type { Ends, Path } from './path';
@@ -73,15 +74,12 @@ export class Router {
     if (best) this.alternatives.offer(best, accept);
   }
 
-  /** The last edge before the `entering`th at whose start a car can still turn off and drive on outside the region. */
+  /** Of the path's edges up to number `entering`, the last that a car can turn away from to stay outside the region. */
   lastExit({ states, edges }: Path, entering: number, region: Region): number | undefined {
     const { graph, factSet, ties: openTies } = this.map.routing;
     const ties = this.tables.tiesWithout(region);
     for (let i = entering; i > 0 && !region[factSet[states[i - 1]]]; i--) {
-      const ways = graph.onward.other.subarray(
-        graph.onward.start[states[i - 1]],
-        graph.onward.start[states[i - 1] + 1],
-      );
+      const ways = neighbours(graph.onward, states[i - 1]);
       const isExit = (way: number): boolean => way !== states[i] && graph.edge[way] !== reverseOf(edges[i - 1]);
       if (ways.some((way) => isExit(way) && ties[way] & Tie.toMain && openTies[way] & Tie.main)) return i;
     }

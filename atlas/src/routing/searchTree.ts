@@ -1,6 +1,6 @@
 import type FlatQueue from 'flatqueue';
+import { Approach } from './approach';
 import { arcBetween, type Arcs } from './arcs';
-import { Tie } from './connectivity';
 import { queueFor } from './costSpreader';
 import { LowerBound, type Target } from './lowerBound';
 import { Marks } from './marks';
@@ -16,13 +16,12 @@ export class SearchTree {
   readonly cost: Float64Array;
   /** By reached state: the state before it, or `~i` when it comes straight after origin `i`. */
   readonly parent: Int32Array;
+  readonly approach: Approach;
   readonly shortcuts: Shortcuts;
   goals: readonly (Goal & Target)[] = [];
 
   /** By reached state: the lower bound on the rest of the way. */
   private readonly toGo: Float64Array;
-  /** The goals, and the roads off the main network that lead to them. No other such road may be entered. */
-  private readonly approach: Marks;
   private readonly queue: FlatQueue;
   private origins: readonly Origin[] = [];
   private weights: Weights = new Float64Array();
@@ -35,7 +34,7 @@ export class SearchTree {
   ) {
     const { edge, onward } = map.routing.graph;
     this.reached = new Marks(edge.length);
-    this.approach = new Marks(edge.length);
+    this.approach = new Approach(map.routing);
     this.cost = new Float64Array(edge.length);
     this.toGo = new Float64Array(edge.length);
     this.parent = new Int32Array(edge.length);
@@ -57,9 +56,9 @@ export class SearchTree {
     if (this.origins.length === 0 || this.goals.length === 0) return null;
 
     const starts = this.origins.map(({ states }) => states[0]);
-    this.bound = new LowerBound(this.map.routing, this.tables, weights, starts, [...this.goals]);
+    this.bound = new LowerBound(this.map.routing, this.tables, weights, starts, this.goals);
     this.shortcuts.begin(weights);
-    this.markApproach();
+    for (const state of this.approach.leadTo(this.goals.map((goal) => goal.state))) this.shortcuts.forgoAround(state);
     this.origins.forEach((origin, i) => this.setOff(origin, i));
     while (this.queue.length > 0 && this.queue.values[0] < this.bestCost()) {
       const state = this.take();
@@ -70,21 +69,17 @@ export class SearchTree {
     return this.best;
   }
 
-  /** Grows the tree to whatever might lie on a path that costs up to `limit`. */
-  widen(limit: number): void {
+  /** Grows the tree to whatever might lie on a path that costs up to `limit`, through the states that `follows` allows. */
+  widen(limit: number, follows: (state: number, fromNearerEndS: number) => boolean): void {
     while (this.queue.length > 0 && this.queue.values[0] <= limit) {
       const state = this.take();
-      if (state >= 0) this.grow(state);
+      if (state < 0) continue;
+      if (follows(state, Math.min(this.cost[state], this.toGo[state]) / this.weightOf(state))) this.grow(state);
     }
   }
 
   weightOf(state: number): number {
     return this.weights[this.map.routing.factSet[state]];
-  }
-
-  mayTurn(from: number, to: number): boolean {
-    const { ties } = this.map.routing;
-    return (ties[to] & Tie.main) !== 0 || (ties[from] & Tie.main) === 0 || this.approach.has(to);
   }
 
   /** The path that follows the tree to the first of `onward`, and then the rest of them to a goal. */
@@ -99,24 +94,6 @@ export class SearchTree {
 
   private bestCost(): number {
     return this.best?.cost ?? Infinity;
-  }
-
-  private markApproach(): void {
-    const { graph, ties } = this.map.routing;
-    const { start, other } = graph.backward;
-    this.approach.clear();
-    const waiting = this.goals.map(({ state }) => state);
-    for (const state of waiting) this.approach.add(state);
-    for (const state of waiting) {
-      this.shortcuts.forgoAround(state);
-      if (ties[state] & Tie.main) continue;
-      for (let arc = start[state]; arc < start[state + 1]; arc++) {
-        this.shortcuts.forgoAround(other[arc]);
-        if (ties[other[arc]] & Tie.main || this.approach.has(other[arc])) continue;
-        this.approach.add(other[arc]);
-        waiting.push(other[arc]);
-      }
-    }
   }
 
   // An origin's own states stay out of the tree, so a car can come round again to a goal just behind it.
@@ -167,7 +144,7 @@ export class SearchTree {
       // Most arcs fail on their own cost, before the weight beyond them is read.
       if (known && costSoFar + arcCost[arc] * weight >= cost[next]) continue;
       const total = costSoFar + weighted(arcCost[arc], weight, this.weightOf(next));
-      if (total >= (known ? cost[next] : Infinity) || !this.mayTurn(state, next)) continue;
+      if (total >= (known ? cost[next] : Infinity) || !this.approach.allows(state, next)) continue;
       if (!known) {
         reached.add(next);
         toGo[next] = bound.from(next);

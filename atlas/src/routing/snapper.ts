@@ -1,6 +1,6 @@
 import { isWithin, type LatLng } from '@bjnav/core/geo';
 import { type Fact, factBits } from '@bjnav/core/rules';
-import { hasFlag, type MapPack, RoadFlag, segmentOf } from '../pack';
+import { hasFlag, type MapPack, RoadFlag } from '../pack';
 import { LineIndex } from '../zones/lineIndex';
 import { RoadFinder, type Spot } from './roadFinder';
 import { isOnRoad, type Motion, snapCost, type Whereabouts } from './snapCosts';

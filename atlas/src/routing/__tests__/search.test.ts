@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { endNode, type MapPack, startNode } from '../../pack';
 import { CITY, CORE, SUBURB } from '../../planning/__tests__/support';
 import { importSample } from '../../sample';
-import { arcBetween } from '../arcs';
+import { arcBetween, neighbours } from '../arcs';
 import { Tie } from '../connectivity';
 import { CLOSED, type Path, Router, type Weights } from '..';
 import { weighted } from '../weights';
@@ -17,8 +17,7 @@ function dijkstra({ routing: { graph, factSet, ties } }: MapPack, weights: Weigh
   const isMain = (state: number) => (ties[state] & Tie.main) !== 0;
   const approach = new Set(isMain(to) ? [] : [to]);
   for (const state of approach) {
-    const before = graph.backward.other.subarray(graph.backward.start[state], graph.backward.start[state + 1]);
-    for (const other of before) if (!isMain(other)) approach.add(other);
+    for (const other of neighbours(graph.backward, state)) if (!isMain(other)) approach.add(other);
   }
 
   const queue = new FlatQueue();
