@@ -40,6 +40,8 @@ export interface Voice {
   mentioned: number;
   /** About when the last prompt ends. */
   quietAtMs: number;
+  lastId: string;
+  /** The warnings that were heard to their end, and the tries at others. */
   said: ReadonlySet<string>;
 }
 

@@ -15,6 +15,7 @@ export const openingVoice = (opening: string, said: Voice['said'] = new Set()): 
   stage: 0,
   mentioned: 0,
   quietAtMs: -Infinity,
+  lastId: '',
   said,
 });
 
@@ -26,32 +27,40 @@ const remark = (id: string, text: string, maneuver?: number): Prompt => ({
   urgent: false,
 });
 
+const without = (said: Voice['said'], id: string): Voice['said'] => new Set([...said].filter((other) => other !== id));
+
 function say(state: Guidance, prompt: Prompt, changes: Partial<Voice> = {}): GuidanceStep {
   const { opening } = state.voice;
   // A turn that is upon the car has no time for a greeting.
   const text = opening && (!prompt.urgent || state.track.motion?.standing) ? `${opening}，${prompt.text}` : prompt.text;
-  const voice = { ...state.voice, ...changes, opening: null, quietAtMs: state.atMs + speakingMs(text) };
+  const voice = {
+    ...state.voice,
+    ...changes,
+    opening: null,
+    lastId: prompt.id,
+    quietAtMs: state.atMs + speakingMs(text),
+  };
   return { state: { ...state, voice }, events: [{ ...prompt, text, urgent: prompt.urgent || opening !== null }] };
 }
 
 function speakOnRoute(course: Course, state: Guidance): GuidanceStep {
   const { voice, atMs } = state;
   const { prompt, maneuver, stage, roomMs, cutInMs } = turnCue(course, state);
-  const sayTurn = (turn: Prompt): GuidanceStep =>
-    say(state, turn, { maneuver, stage, mentioned: turn.maneuvers.at(-1) ?? voice.mentioned });
-  if (prompt?.urgent) return sayTurn(prompt);
-  if (atMs < voice.quietAtMs) return { state, events: [] };
+  const sayTurn = (turn: Prompt, said = voice.said): GuidanceStep =>
+    say(state, turn, { maneuver, stage, said, mentioned: turn.maneuvers.at(-1) ?? voice.mentioned });
+  const busy = atMs < voice.quietAtMs;
+  if (prompt?.urgent) return sayTurn(prompt, busy ? without(voice.said, voice.lastId) : voice.said);
+  if (busy) return { state, events: [] };
 
-  // A pressing warning is tried even though a turn may cut it short, and is said again when there is room.
+  // A pressing warning is tried even though a turn may cut it short. Any that is cut is said again.
   const fits = ({ words }: Warning): boolean => speakingMs(words()) <= roomMs;
   const triedId = ({ id }: Warning): string => `${id}:${cutInMs >= GIST_MS ? 'gist' : 'begun'}`;
   const warning = dueWarnings(course, state).find(
     (due) => fits(due) || (due.weight === 'pressing' && !voice.said.has(triedId(due))),
   );
   if (warning && !(prompt && warning.weight === 'minor')) {
-    const text = warning.words();
-    const said = new Set(voice.said).add(speakingMs(text) <= cutInMs ? warning.id : triedId(warning));
-    return say(state, remark(warning.id, text, warning.maneuver), { said });
+    const said = new Set(voice.said).add(warning.id).add(triedId(warning));
+    return say(state, remark(warning.id, warning.words(), warning.maneuver), { said });
   }
   return prompt ? sayTurn(prompt) : { state, events: [] };
 }

@@ -121,7 +121,8 @@ export class TripController {
   private act(event: GuidanceEvent): void {
     switch (event.type) {
       case 'prompt':
-        if (isRerouting(this.rerouter.status) && this.guidance.phase !== 'arrived') return;
+        // The turns of a route that is being replaced would mislead. Its warnings still hold.
+        if (isRerouting(this.rerouter.status) && event.maneuvers.length > 0 && event.id !== 'arrived') return;
         return speech.say(event.text, { urgent: event.urgent });
       case 'offRoute':
         speech.say(MANDARIN.offRoute, { urgent: true });

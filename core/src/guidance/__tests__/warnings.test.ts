@@ -33,6 +33,12 @@ describe('a route that is not clear', () => {
     expect(run(withBan(straight, { ...ZONE, kind: 'caveat' }), drive(LINE)).said('请留意标志')).toHaveLength(1);
   });
 
+  it('says so again only when a turn cut it short', () => {
+    const route = withBan(drawnRoute('0,0 0,140 6000,140'), ZONE);
+    expect(run(route, drive('0,0 0,140 900,140')).said('违反')).toHaveLength(2);
+    expect(run(route, drive('0,0 0,140 900,140', { speed: 2 })).said('违反')).toHaveLength(1);
+  });
+
   it('announces the zone before its last exit, however many turns crowd the way', () => {
     fc.assert(
       fc.property(
