@@ -3,7 +3,7 @@ import { timePath } from '../routing';
 import type { Course, Journey, Stance } from './journey';
 import { isShunned, type Occasion } from './occasion';
 
-/** How many times over time under a broken rule counts. Each further rule adds as much again. */
+/** How many times over time under a broken rule counts. */
 export const BAN_WEIGHT = 5;
 
 /** A course as judged at its passing times. */
@@ -33,8 +33,16 @@ function standingOf(met: Encounter[]): number {
   return 4 * broken + 2 * Number(inDoubt) + Number(met.some(({ closure }) => closure.kind === 'caveat'));
 }
 
-const secondsUnderRules = (met: Encounter[]): number =>
-  met.filter(isWeighted).reduce((sum, { enterMs, leaveMs }) => sum + (leaveMs - enterMs) / 1000, 0);
+/** A second under several rules counts once. `met` is in driving order. */
+function secondsUnderRules(met: Encounter[]): number {
+  let seconds = 0;
+  let countedToMs = -Infinity;
+  for (const { enterMs, leaveMs } of met.filter(isWeighted)) {
+    seconds += Math.max(0, leaveMs - Math.max(enterMs, countedToMs)) / 1000;
+    countedToMs = Math.max(countedToMs, leaveMs);
+  }
+  return seconds;
+}
 
 export function judgeCourse({ router }: Journey, course: Course, stance: Stance, occasion: Occasion): Candidate {
   const { path, alongM, stretches } = course;

@@ -61,7 +61,7 @@ export class Journey {
   private weightsFor(stance: Stance): Weights {
     const weights = this.router.evenWeights();
     for (const [{ region }, weight] of stance) {
-      for (let set = 0; set < region.length; set++) if (region[set]) weights[set] += weight - 1;
+      for (let set = 0; set < region.length; set++) if (region[set]) weights[set] = Math.max(weights[set], weight);
     }
     return weights;
   }

@@ -84,6 +84,14 @@ describe('with no lawful route', () => {
     ]);
   });
 
+  it('a car that is unlawful all the way takes no detour to shorten a second breach', () => {
+    const vehicle = { ...visitor(), tail: 6 };
+    expect(town.best('p', 'd', { vehicle })).toMatchObject({
+      way: 'pqcd',
+      broken: ['permit-any', 'permit-inner', 'tail-nonlocal'],
+    });
+  });
+
   it('one rule broken for long comes before two broken briefly', () => {
     const map = zoned(TOWN, { abp: [], pq: ['ring6.inside', 'avenue.fuxing'], qcd: [], befgc: ['ring6.inside'] });
     expect(map.best('a', 'd', { vehicle: visitor(permit('sixRing')) })).toMatchObject({
