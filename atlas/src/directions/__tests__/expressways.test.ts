@@ -74,8 +74,8 @@ describe('an interchange', () => {
 
   test('the exit and the fork in the ramp are told, and the merge is not', () => {
     expect(said(interchange(), 'abdfhi')).toEqual([
-      'exit-right | 靠右驶出京藏高速，往五环方向 | Take the exit on the right towards the 5th Ring road',
-      'keep-right | 靠右行驶，往五环方向 | Keep right towards the 5th Ring road',
+      'exit-right | 靠右驶出京藏高速，往五环方向 | Take the exit on the right towards the 5th Ring Road',
+      'keep-right | 靠右行驶，往五环方向 | Keep right towards the 5th Ring Road',
     ]);
   });
 
@@ -97,7 +97,7 @@ describe('an interchange', () => {
     [
       { name: '上清桥出口' },
       undefined,
-      '靠右从上清桥出口驶出，往五环方向 | Take the 上清桥 exit on the right towards the 5th Ring road',
+      '靠右从上清桥出口驶出，往五环方向 | Take the 上清桥 exit on the right towards the 5th Ring Road',
     ],
   ])('an exit signed %j', (tags, destination, expected) => {
     const map = interchange({
@@ -110,14 +110,14 @@ describe('an interchange', () => {
   test('a named bridge places the maneuver', () => {
     const map = interchange({ ways: { bd: { ...LINK, name: '上清桥' } } });
     expect(said(map, 'abdfhi')[0]).toBe(
-      'exit-right | 在上清桥靠右驶出京藏高速，往五环方向 | Take the exit on the right at Shangqing Bridge towards the 5th Ring road',
+      'exit-right | 在上清桥靠右驶出京藏高速，往五环方向 | Take the exit on the right at Shangqing Bridge towards the 5th Ring Road',
     );
   });
 
   test('from a street, the same link is a ramp', () => {
     const map = interchange({ ways: { ab: oneWay('林萃路'), bc: oneWay('林萃路') } });
     expect(said(map, 'abdfhi')[0]).toBe(
-      'ramp-right | 靠右进入匝道，往五环方向 | Take the ramp on the right towards the 5th Ring road',
+      'ramp-right | 靠右进入匝道，往五环方向 | Take the ramp on the right towards the 5th Ring Road',
     );
   });
 

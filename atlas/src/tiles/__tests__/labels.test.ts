@@ -40,7 +40,7 @@ test('neighbouring tiles, labelled apart, agree on what they share, and nothing 
       );
       expect(colliding).toEqual([]);
     }),
-    { numRuns: 25 },
+    { numRuns: 60 },
   );
   expect(straddling).toBeGreaterThan(20);
 });
