@@ -10,14 +10,12 @@ const BLUE = '#3F6FF3';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 // docs/phone-builds.md explains these.
-const {
-  BJNAV_API_URL: apiUrl = '',
-  BJNAV_APP_ID: appId = 'org.example.bjnav',
-  BJNAV_APPLE_TEAM_ID: appleTeamId,
-  BJNAV_GOOGLE_MAPS_KEY: googleMapsKey,
-  BJNAV_SENTRY_DSN: sentryDsn = '',
-  BJNAV_TILE_BUNDLE: tilePath = 'tile-bundle',
-} = process.env;
+const apiUrl = process.env.BJNAV_API_URL ?? '';
+const appId = process.env.BJNAV_APP_ID || 'org.example.bjnav';
+const appleTeamId = process.env.BJNAV_APPLE_TEAM_ID;
+const googleMapsKey = process.env.BJNAV_GOOGLE_MAPS_KEY;
+const sentryDsn = process.env.BJNAV_SENTRY_DSN ?? '';
+const tilePath = process.env.BJNAV_TILE_BUNDLE || 'tile-bundle';
 
 /** Xcode and Gradle make a release build's JavaScript with this command. */
 const isPhoneRelease = process.env.NODE_ENV === 'production' && process.argv.includes('export:embed');

@@ -1,3 +1,4 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
@@ -28,6 +29,30 @@ test('of 5,000 points the map shows a readable few, each of which opens, under i
   await page.getByRole('button', { name: 'Camera 0' }).click();
   await expect(page.getByRole('heading', { name: 'Camera 0' })).toBeVisible();
   expect(await page.getByTestId('marker-camera').count()).toBeLessThan(150);
+});
+
+test('the route and the tiles under it are really drawn', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 39.907, longitude: 116.3 });
+  await page.goto('/');
+  await page.getByTestId('map-search').click();
+  await page.getByTestId('search-input').fill('王府井');
+  await page.getByTestId('search-result').first().click();
+
+  await expect(async () => {
+    const start = (await page.getByTestId('marker-start').boundingBox())!;
+    const clip = { x: 0, y: start.y - 60, width: 390, height: 120 };
+    const pen = createCanvas(clip.width, clip.height).getContext('2d');
+    pen.drawImage(await loadImage(await page.screenshot({ clip, scale: 'css' })), 0, 0);
+    const { data } = pen.getImageData(0, 0, clip.width, clip.height);
+    const pixelsOf = (colour: string) =>
+      data.filter(
+        (_, at) => at % 4 === 0 && Buffer.from(colour, 'hex').every((part, i) => Math.abs(data[at + i] - part) < 12),
+      ).length;
+    const [route, ringRoad] = ['3F6FF3', 'FADDAB'].map(pixelsOf);
+    expect(route).toBeGreaterThan(500);
+    expect(ringRoad).toBeGreaterThan(100);
+  }).toPass();
 });
 
 test('a long press with the mouse drops a pin', async ({ page }) => {

@@ -50,7 +50,11 @@ export const tileRoutes: FastifyPluginAsyncZod<TileOptions> = async (app, { memo
 
   app.get(
     '/tiles/:edition/:z/:x/:y.webp',
-    { schema: { summary: 'A map tile. GET /map gives the address.', params: tileParams } },
+    {
+      schema: { summary: 'A map tile. GET /map gives the address.', params: tileParams },
+      // The general limit, counted apart, so that panning never uses up a driver's reroutes.
+      config: { rateLimit: {} },
+    },
     async ({ params: { edition: asked, ...tile } }, reply) => {
       // An app that was open while the map was replaced still holds the old address.
       if (asked !== edition) return reply.redirect(`/tiles/${edition}/${tileFile(tile)}`);

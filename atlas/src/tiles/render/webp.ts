@@ -4,7 +4,7 @@ const QUALITY = 80;
 const FILE_HEADER = 12;
 const CHUNK_HEADER = 8;
 
-/** The image alone. The canvas also writes the sRGB profile, which readers assume anyway and is a seventh of a bundle. */
+/** Drops the 460-byte sRGB profile that the canvas adds to every image, and that readers assume anyway. */
 export function toWebp(canvas: Canvas): Uint8Array {
   const full = canvas.encodeSync('webp', QUALITY);
   const bare = Buffer.concat([full.subarray(0, FILE_HEADER), full.subarray(full.indexOf('VP8 '))]);

@@ -52,3 +52,12 @@ test('more tiles than can wait are told to come back, and none fails', async () 
   expect(replies.at(-1)!.headers).toMatchObject({ 'retry-after': '2', 'cache-control': 'no-store' });
   expect((await app.inject(`${folder}12/279/0.webp`)).statusCode).toBe(200);
 });
+
+test('an address that has used up its tiles is still answered elsewhere', async () => {
+  const { app } = await startTestServer({ env: { BJNAV_REQUESTS_PER_MINUTE: '1' } });
+  const statuses = [];
+  for (const url of [`/tiles/older-1/${STREET}`, `/tiles/older-1/${STREET}`, '/map']) {
+    statuses.push((await app.inject({ url, remoteAddress: '192.0.2.1' })).statusCode);
+  }
+  expect(statuses).toEqual([302, 429, 200]);
+});

@@ -6,22 +6,15 @@ import { Note } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { spacing } from '@/theme';
 import type { CanvasProps } from '../canvas';
-import { carPicture, markerPicture } from '../pictures';
-import type { SceneCar } from '../scene';
 import { strings } from '../strings';
-import { CAR_IMPORTANCE, importanceOf, isTripEnd } from '../thinMarkers';
+import { isTripEnd } from '../thinMarkers';
 import { useCamera } from '../useCamera';
-import { useGlidingCar } from '../useGlidingCar';
-import { Pin } from './Pin';
+import { CarPin, MarkerPin } from './pins';
 import { useBrowserMap } from './useBrowserMap';
 import { useDrawing } from './useDrawing';
 import { useGestures } from './useGestures';
 
 const FILL: CSSProperties = { position: 'absolute', inset: 0, isolation: 'isolate' };
-
-function Car({ map, car }: { map: LibreMap; car: SceneCar }): ReactElement {
-  return <Pin {...useGlidingCar(car)} map={map} picture={carPicture(car)} testID="map-car" level={CAR_IMPORTANCE} />;
-}
 
 function Contents({ map, ...props }: CanvasProps & { map: LibreMap }): ReactElement {
   const { scene, onMarkerPress } = props;
@@ -43,17 +36,14 @@ function Contents({ map, ...props }: CanvasProps & { map: LibreMap }): ReactElem
   return (
     <>
       {scene.markers.map((marker) => (
-        <Pin
+        <MarkerPin
           key={marker.id}
-          {...marker}
           map={map}
-          picture={markerPicture(marker)}
-          testID={`marker-${marker.kind}`}
-          level={importanceOf(marker)}
+          marker={marker}
           onPress={onMarkerPress && !isTripEnd(marker) ? () => onMarkerPress(marker.id) : undefined}
         />
       ))}
-      {scene.car && <Car map={map} car={scene.car} />}
+      {scene.car && <CarPin map={map} car={scene.car} />}
     </>
   );
 }

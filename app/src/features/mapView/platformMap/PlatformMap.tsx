@@ -84,7 +84,7 @@ export function PlatformMap(props: CanvasProps): ReactElement {
           key={`${url}:${minZoom}`}
           urlTemplate={url}
           tileSize={TILE_PIXELS}
-          minimumZ={minZoom}
+          // No minimumZ: together with this, it makes Android throw when asked for a tile below it.
           maximumNativeZ={maxZoom}
           shouldReplaceMapContent={index === 0}
           zIndex={index - tiles.length}
