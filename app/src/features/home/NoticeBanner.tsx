@@ -24,7 +24,7 @@ export function NoticeBanner({ notices, onOpen }: NoticeBannerProps): ReactEleme
         icon="megaphone-outline"
         text={pointTitle(first, lang)}
         lines={1}
-        trailing={others.length > 0 ? <Pill tone="neutral" label={t.moreNotices(others.length)} /> : null}
+        trailing={others.length > 0 ? <Pill tone="neutral" label={`+${others.length}`} /> : null}
         onPress={() => (others.length > 0 ? setListing(true) : onOpen(first.id))}
       />
       {listing && (

@@ -5,7 +5,7 @@ import { Icon, Tappable, Text } from '@/components/ui';
 import { VehicleSheet } from '@/features/route/VehicleSheet';
 import { PlateBadge } from '@/features/vehicles/PlateBadge';
 import { useStrings } from '@/i18n';
-import { corners, floating, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
+import { corners, floating, makeStyles, sizes, spacing, strokes, textIsLarge, useColors } from '@/theme';
 import { strings } from './strings';
 
 export function SearchCard({ car, onSearch }: { car: Vehicle | null; onSearch: () => void }): ReactElement {
@@ -21,7 +21,7 @@ export function SearchCard({ car, onSearch }: { car: Vehicle | null; onSearch: (
           {t.search}
         </Text>
       </Tappable>
-      {car && (
+      {car && !textIsLarge() && (
         <Tappable
           testID="map-vehicle"
           aria-label={t.switchVehicle(car.plate)}

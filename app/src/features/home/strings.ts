@@ -8,7 +8,7 @@ export const strings = defineStrings({
     noRules: "Today's rules have not loaded. Tap to retry",
     loadingRules: "Checking today's rules",
     notices: 'Notices',
-    moreNotices: (count: number) => `+${count}`,
+
     layers: 'Map layers',
     layerNames: { restriction: 'Restrictions', camera: 'Cameras', notice: 'Notices' },
     layerHints: {
@@ -30,7 +30,7 @@ export const strings = defineStrings({
     noRules: '今日限行规定未能加载，点按重试',
     loadingRules: '正在查询今日限行',
     notices: '通告',
-    moreNotices: (count: number) => `+${count}`,
+
     layers: '地图图层',
     layerNames: { restriction: '限行', camera: '摄像头', notice: '通告' },
     layerHints: {

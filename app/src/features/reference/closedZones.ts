@@ -25,10 +25,11 @@ export function closedZones(
   for (const { fact, kind, parts } of whole.length > 0 ? whole : shapes) {
     const certain = certainByFact.get(fact);
     if (certain === undefined) continue;
+    const tone = certain ? 'closed' : 'uncertain';
     parts.forEach((part, index) => {
       const id = `${fact}:${index}`;
-      if (kind === 'area') zones.push({ id, tone: certain ? 'closed' : 'uncertain', outline: part });
-      else lines.push({ id, role: certain ? 'restricted' : 'caveat', vertices: part });
+      if (kind === 'area') zones.push({ id, tone, outline: part });
+      else lines.push({ id, role: tone, vertices: part });
     });
   }
   return { zones, lines };

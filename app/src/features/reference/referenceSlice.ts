@@ -10,7 +10,7 @@ import { DAY_MS } from '@bjnav/core/time';
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const MAX_CACHE_AGE_MS = 7 * DAY_MS;
+const MAX_CACHE_AGE_MS = 7 * DAY_MS;
 
 function isRulebook(json: unknown): boolean {
   try {

@@ -7,7 +7,7 @@ import { useHeight } from '@/hooks/useHeight';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { corners, floating, makeStyles, sizes, spacing, strokes, timing } from '@/theme';
 
-/** At rest the sheet leaves at least the rest of its room to the map. */
+/** The largest share of the room that the sheet takes from the map until it is pulled up. */
 const MOST_AT_REST = 0.62;
 const GRIP_HEIGHT = spacing.lg;
 
@@ -53,7 +53,7 @@ export function PullUpSheet(props: PullUpSheetProps): ReactElement {
   }, [height, target, dragging, still]);
   useEffect(() => {
     if (!open) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [open]);
+  }, [open, summaryHeight]);
 
   const pull = (enabled: boolean): PanGesture =>
     Gesture.Pan()

@@ -65,19 +65,19 @@ export function RouteActions({
           onPress={() => choice.openDetails(!choice.detailsOpen)}
         />
         {sample ? (
-          <Button {...simulate} main={main} icon="play" label={t.simulatedDrive} style={styles.grows} />
+          <Button {...simulate} main={main} icon="play" label={t.simulatedDrive} style={styles.fill} />
         ) : (
           <>
             <SideAction {...simulate} icon="play-circle-outline" label={t.simulate} />
             <Button
               testID="route-go"
               main={main}
-              icon="navigate"
+              icon={textIsLarge() ? undefined : 'navigate'}
               label={departureOf(plan.draft, nowMs) === null ? t.start : t.startNow}
               busy={checked.step.is === 'checking'}
               disabled={access !== 'granted'}
               onPress={() => gate.pass(checked.start)}
-              style={styles.grows}
+              style={styles.fill}
             />
           </>
         )}
@@ -100,8 +100,7 @@ function SideAction({ icon, label, ...rest }: Action & { icon: IconName }): Reac
 const styles = StyleSheet.create({
   actions: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   reason: { minHeight: sizes.tightTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   side: { minWidth: sizes.row, minHeight: sizes.target, alignItems: 'center', justifyContent: 'center' },
   fill: { flex: 1 },
-  grows: { flexGrow: 1, flexShrink: 1 },
 });

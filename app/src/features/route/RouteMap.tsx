@@ -32,8 +32,11 @@ export function RouteMap({ plan, choice, insets, pin, onLongPress }: RouteMapPro
   const { draft, reply } = plan;
   const { here } = plan.circumstances;
   const { route, items, spot } = choice;
-  const { zones } = useClosedZones(route?.schedule.closures, ...timeThatMatters(route));
-  const lines = useMemo(() => (reply && route ? routeLines(reply.routes, route, items) : []), [reply, route, items]);
+  const { zones, lines: avenues } = useClosedZones(route?.schedule.closures, ...timeThatMatters(route));
+  const lines = useMemo(
+    () => (reply && route ? [...avenues, ...routeLines(reply.routes, route, items)] : []),
+    [avenues, reply, route, items],
+  );
   const ends = useMemo(
     () =>
       (['start', 'end'] as const).flatMap((field): SceneMarker[] => {

@@ -8,6 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
 import { countText } from './routeItems';
+import { joinedSpans, lengthOf } from './routeScene';
 import { strings } from './strings';
 
 /** A card has room for one or two names, so it leaves out the roads that every option takes. */
@@ -30,6 +31,9 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
   const t = useStrings(strings);
   const lang = useLanguage();
   const nowMs = useNow();
+  // Says why a slower route comes first when none is lawful.
+  const byClosedLength =
+    routes[0].verdict === 'restricted' && routes.some(({ durationS }) => durationS < routes[0].durationS);
   const crowded = routes.length > 2 && routes.some(({ durationS }) => durationS * 1000 > HOUR_MS);
   return (
     <View role="radiogroup" aria-label={t.options} style={style}>
@@ -39,13 +43,14 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
         const duration = formatDuration(route.durationS, lang);
         const distance = formatDistance(route.distanceM, lang);
         const count = countText(route, lang);
+        const closed = byClosedLength && t.closedLength(formatDistance(lengthOf(joinedSpans(route.violations)), lang));
         return (
           <Tappable
             key={route.id}
             testID="route-option"
             role="radio"
             aria-checked={selected}
-            aria-label={[duration, distance, count, label, t.via(route.via)].join(', ')}
+            aria-label={[duration, distance, count, label, closed, t.via(route.via)].filter(Boolean).join(', ')}
             onPress={() => onChoose(route.id)}
             style={[styles.option, cardStyle, selected && styles.selected]}
           >
@@ -62,6 +67,11 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
             </View>
             <View style={styles.way}>
               <Text variant="fine">{distance}</Text>
+              {!!closed && (
+                <Text variant="fine" color="restricted">
+                  {closed}
+                </Text>
+              )}
               <Text variant="fine" color="soft" numberOfLines={1} style={styles.via}>
                 {t.via(tellingRoads(route, routes))}
               </Text>

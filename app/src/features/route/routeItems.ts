@@ -16,6 +16,7 @@ import type { IconName } from '@/components/ui';
 import { findRule, POINT_ICONS, pointWords } from '@/features/points/pointWords';
 import type { Tone } from '@/theme';
 import { tripOf } from './rejudge';
+import { lengthOf } from './routeScene';
 import { strings } from './strings';
 
 /** A zone or a point along a route, in words. */
@@ -44,7 +45,7 @@ export interface Wording {
 
 function passingText(spans: Span[], at: string, { lang, nowMs }: Wording): string {
   const t = strings[lang];
-  const lengthM = spans.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+  const lengthM = lengthOf(spans);
   return [
     spans[0].fromM > 0 ? t.after(formatDistance(spans[0].fromM, lang)) : t.atStart,
     t.about(formatMoment(Date.parse(at), nowMs, lang)),

@@ -47,6 +47,8 @@ export function joinedSpans(spans: readonly Span[]): Span[] {
   return result;
 }
 
+export const lengthOf = (spans: readonly Span[]): number => spans.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+
 /** A marker for each listed point, and one where the route drives into a closed zone. */
 export function routeMarkers(route: Route, items: readonly RouteItem[], shownId: string | undefined): SceneMarker[] {
   const line = measureLine(route.polyline);

@@ -2,7 +2,7 @@ import { instantSchema, latLngSchema, type PlaceResult } from '@bjnav/core/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const MAX_RECENTS = 20;
+const MAX_RECENTS = 20;
 
 const recentPlaceSchema = latLngSchema.extend({
   placeId: z.string(),

@@ -27,7 +27,7 @@ test('tints all Beijing for a car with no permit, and the core with its avenues 
   expect(drawn(hebeiCar, wednesday('22:00'))).toEqual(['municipality:0 closed']);
   expect(drawn({ ...hebeiCar, permits }, wednesday('22:00'))).toEqual([
     'ring2.inside:0 closed',
-    'avenue.fuxing:0 restricted',
+    'avenue.fuxing:0 closed',
   ]);
 });
 
