@@ -25,6 +25,10 @@ async function register(page: Page) {
   await tap(page, 'sign-in-submit');
 }
 
+async function expectNoAccountStored(page: Page) {
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/session|冀A12345|example\.com/);
+}
+
 test('acceptance 8, 9, 10 and 12: from registering to an approved permit, its reminder, and deletion', async ({
   page,
   context,
@@ -70,7 +74,25 @@ test('acceptance 8, 9, 10 and 12: from registering to an approved permit, its re
   const [deleted] = await Promise.all([page.waitForResponse(/\/deletion$/), tap(page, 'sheet-confirm')]);
   expect((await deleted.json()).user.deletionRequestedAt).toEqual(expect.any(String));
   await expect(shown(page, 'account-entry')).toContainText('Sign in');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/session|冀A12345|example\.com/);
+  await expectNoAccountStored(page);
+});
+
+test('signing out in one tab takes the account out of the others', async ({ page, context }) => {
+  await addVisitingCar(page);
+  await tap(page, 'permit-card');
+  await register(page);
+  await tap(page, 'upload-vehicles');
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await expect(otherTab.getByTestId('map-vehicle')).toBeVisible();
+
+  await Promise.all([
+    otherTab.waitForEvent('load'),
+    tap(page, 'tab-settings', 'account-entry', 'sign-out', 'sheet-confirm'),
+  ]);
+  await tap(otherTab, 'tab-settings');
+  await expect(shown(otherTab, 'account-entry')).toContainText('Sign in');
+  await expectNoAccountStored(page);
 });
 
 test('acceptance 11: with notifications blocked, the reminder says "Permission needed" and where to allow them', async ({

@@ -130,6 +130,6 @@ export async function runBackgroundTasks() {
 }
 
 export async function allThatIsStored() {
-  await flushStore();
+  await act(flushStore);
   return JSON.stringify([await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()), store.getState()]);
 }

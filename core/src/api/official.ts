@@ -20,7 +20,6 @@ export type HandoffRequest = z.infer<typeof handoffRequestSchema>;
 
 /** `authorizeUrl` is absolute, or a path on this server. */
 export const handoffReplySchema = z.object({ authorizeUrl: z.string() });
-export type HandoffReply = z.infer<typeof handoffReplySchema>;
 
 /** `POST /official/link/confirm`: the query that the handoff returned with. */
 export const handoffProofSchema = z.object({ state: z.string().min(1).max(200), code: z.string().min(1).max(2000) });

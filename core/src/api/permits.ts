@@ -47,7 +47,6 @@ export type ApplicationReply = z.infer<typeof applicationReplySchema>;
 
 /** `GET /permits`, newest first. */
 export const applicationsReplySchema = z.object({ applications: z.array(permitApplicationSchema) });
-export type ApplicationsReply = z.infer<typeof applicationsReplySchema>;
 
 /** `GET /permits/offer`: what the authority accepts now. */
 export const permitOfferSchema = z.object({ startDates: z.array(z.iso.date()).min(1), days: z.array(z.int()).min(1) });

@@ -3,7 +3,7 @@ import type { Energy, PermitType } from '@bjnav/core/rules';
 
 // Instants are epoch milliseconds, and flags are 0 or 1, so that both databases read them back alike.
 
-export interface UserRow {
+interface UserRow {
   uid: string;
   email: string;
   passwordHash: string;

@@ -41,7 +41,6 @@ export function CredentialsForm({
       <Surface>
         <FormField
           {...EMAIL_INPUT}
-          testID="email"
           control={control}
           name="email"
           label={t.email}
@@ -51,7 +50,6 @@ export function CredentialsForm({
         />
         <FormField
           {...(isNew ? NEW_PASSWORD_INPUT : PASSWORD_INPUT)}
-          testID="password"
           control={control}
           name="password"
           label={t.password}

@@ -38,7 +38,6 @@ export function NewPasswordForm({ onSignedIn }: { onSignedIn: () => void }): Rea
         />
         <FormField
           {...NEW_PASSWORD_INPUT}
-          testID="password"
           control={control}
           name="password"
           label={t.newPassword}

@@ -39,7 +39,6 @@ export function ResetForm({ typed, onStep, onSignedIn }: SignInFormProps): React
       <Surface>
         <FormField
           {...EMAIL_INPUT}
-          testID="email"
           control={control}
           name="email"
           label={t.email}

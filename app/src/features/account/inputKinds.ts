@@ -2,10 +2,11 @@ import type { TextInputProps } from 'react-native';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export const EMAIL_INPUT: TextInputProps = { ...VERBATIM, inputMode: 'email', autoComplete: 'email' };
+export const EMAIL_INPUT: TextInputProps = { ...VERBATIM, testID: 'email', inputMode: 'email', autoComplete: 'email' };
 
 export const PASSWORD_INPUT: TextInputProps = {
   ...VERBATIM,
+  testID: 'password',
   secureTextEntry: true,
   autoComplete: 'current-password',
   enterKeyHint: 'done',

@@ -26,6 +26,7 @@ const enter =
     if (previous && previous.uid !== user.uid) await dispatch(forgetAccount());
     await saveToken(token);
     dispatch(userReceived(user));
+    await flushStore();
   };
 
 export const signIn =
