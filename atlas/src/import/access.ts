@@ -4,6 +4,8 @@ export type Access = 'open' | 'endsOnly' | 'closed';
 
 /** The keys that cover a car, the most specific first. */
 export const CAR_MODES = ['motorcar', 'motor_vehicle', 'vehicle'];
+const ACCESS_KEYS = [...CAR_MODES, 'access'];
+const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
 
 const OPEN = new Set(['yes', 'permissive', 'designated', 'official', 'public', 'unknown']);
 const ENDS_ONLY = new Set(['destination', 'customers', 'discouraged']);
@@ -22,8 +24,7 @@ const PASSABLE_BARRIERS = new Set([
 ]);
 
 function taggedAccess(tags: Tags): Access | undefined {
-  const values = [...CAR_MODES, 'access']
-    .map((key) => tags[key])
+  const values = ACCESS_KEYS.map((key) => tags[key])
     .find(Boolean)
     ?.split(/\s*;\s*/);
   if (!values) return undefined;
@@ -34,6 +35,17 @@ function taggedAccess(tags: Tags): Access | undefined {
 export function wayAccess(tags: Tags): Access {
   return taggedAccess(tags) ?? (tags.service === 'emergency_access' || tags.service === 'bus' ? 'closed' : 'open');
 }
+
+/** The values in `no @ (Mo-Fr 07:00-09:00); destination @ Su`, less those for heavy or large vehicles only. */
+export const valuesAtTimes = (conditional: string | undefined): string[] =>
+  conditional
+    ? [...conditional.matchAll(/([\w-]+)\s*@\s*(\([^)]*\)|[^;]*)/g)]
+        .filter(([, , condition]) => !/(?:weight\w*|length|width|height|axleload)\s*>/.test(condition))
+        .map(([, value]) => value)
+    : [];
+
+export const closesAtTimes = (tags: Tags): boolean =>
+  CONDITIONAL_KEYS.some((key) => valuesAtTimes(tags[key]).some((value) => !OPEN.has(value)));
 
 export const isGate = (tags: Tags): boolean => GATES.has(tags.barrier ?? '');
 

@@ -60,7 +60,7 @@ export function readFeatures(extract: Extract, isWanted: (tags: Tags) => boolean
       if (geometry) features.push({ id: prefix + id, tags, geometry });
     }
   }
-  collect('n', extract.taggedNodes.values(), ({ id }) => ({ kind: 'point', at: extract.verticesOf([id])[0] }));
+  collect('n', extract.taggedNodes.values(), ({ lat, lon }) => ({ kind: 'point', at: [lat, lon] }));
   collect('w', extract.ways.values(), (way) => wayGeometry(extract, way));
   collect('r', extract.relations, (relation) => relationGeometry(extract, relation));
   return features;

@@ -23,7 +23,6 @@ function chineseRingName(english: string): string | undefined {
 }
 
 function splitLanguages(text: string): { chinese: string; latin: string } {
-  if (ONLY_HAN.test(text)) return { chinese: text, latin: '' };
   if (!HAN.test(text)) return { chinese: '', latin: text.trim() };
   const words = text.replace(BRACKETED_LATIN, '').trim().split(/\s+/);
   const before = words.slice(
@@ -40,11 +39,13 @@ function splitLanguages(text: string): { chinese: string; latin: string } {
 
 /** Sorts out names mapped as `京密路 Jingmi Road`, `云景东路 (yúnjǐng dōng lù)` or `5th Ring road`. */
 export function cleanNames(tags: Tags): Names {
+  const taggedEn = tags['name:en']?.split(';')[0].trim() ?? '';
+  if (tags.name && ONLY_HAN.test(tags.name)) return { name: tags.name, nameEn: taggedEn };
   const parts = [tags.name, tags['name:zh-Hans'], tags['name:zh']].flatMap(
     (text) => text?.split(';').map(splitLanguages) ?? [],
   );
   const latin = parts.map((part) => part.latin).filter(Boolean);
   const chinese = parts.find((part) => part.chinese)?.chinese ?? latin.map(chineseRingName).find(Boolean);
-  const nameEn = tags['name:en']?.split(';')[0].trim() || (latin[0] ?? '');
+  const nameEn = taggedEn || (latin[0] ?? '');
   return { name: chinese ?? latin[0] ?? nameEn, nameEn };
 }

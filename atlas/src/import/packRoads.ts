@@ -44,7 +44,8 @@ function flagsOf({ road, from, to }: Segment): number {
 }
 
 const signOf = ({ road, from }: Segment): string =>
-  road.destination || (road.flags & RoadFlag.link ? (exitTags(from)?.exit_to ?? '') : '');
+  road.destination ||
+  (road.flags & RoadFlag.link ? (exitTags(from)?.destination ?? exitTags(from)?.exit_to ?? '') : '');
 
 const lengthOf = ({ shape }: Segment): number =>
   shape.reduce((sum, [lat, lng], i) => (i ? sum + metresBetween(shape[i - 1][0], shape[i - 1][1], lat, lng) : 0), 0);

@@ -2,12 +2,12 @@ import { boundsOf, distanceM, type LatLng, toLatLng } from '@bjnav/core/geo';
 import type { MapFeature, SubwayStation, Tags } from '../pack';
 import { wayAccess } from './access';
 import { cleanNames } from './names';
+import { isSubwayStation, isUnbuilt } from './stationTags';
 
 const SHORT_WALK_M = 400;
 const SAME_STATION_M = 600;
 
-const isStation = (tags: Tags): boolean =>
-  tags.railway === 'station' && (tags.station === 'subway' || tags.subway === 'yes');
+const isStation = (tags: Tags): boolean => tags.railway === 'station' && isSubwayStation(tags) && !isUnbuilt(tags);
 const isPublicParking = (tags: Tags): boolean => tags.amenity === 'parking' && wayAccess(tags) === 'open';
 export const isStationFeature = (tags: Tags): boolean => isStation(tags) || isPublicParking(tags);
 

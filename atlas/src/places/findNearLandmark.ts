@@ -8,7 +8,7 @@ import { type Candidate, type Focus, Shortlist } from './shortlist';
 const LONGEST_LANDMARK_PIECES = 10;
 const NEIGHBOURHOOD_M = 2000;
 const FOR_EACH_CHARACTER = 3;
-const NEARBY_COST = 35;
+const NEARBY_COST = 22;
 const LANDMARK_ALONE_COST = 75;
 
 interface Split {

@@ -1,18 +1,21 @@
 import { type CharacterTables, FIRST_HAN } from './placeIndex';
 
 const HAN = /[\u4e00-\u9fff]/;
+const ONLY_HAN = /^[\u4e00-\u9fff]+$/;
 const NUMERALS = '零一二三四五六七八九';
 
 export const hasHan = (text: string): boolean => HAN.test(text);
 
 /** Latin words, and every other letter or digit by itself. Case, width, tone marks and punctuation are dropped. */
 export const unitsOf = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replaceAll('〇', '零')
-    .match(/[a-z]+|[\p{L}\d]/gu) ?? [];
+  ONLY_HAN.test(text)
+    ? text.split('')
+    : (text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f'’]/g, '')
+        .replaceAll('〇', '零')
+        .match(/[a-z]+|[\p{L}\d]/gu) ?? []);
 
 /** Simplifies a character, and writes a numeral as a digit so that 三号 and 3号 meet. */
 export function foldUnit({ simplified }: CharacterTables, unit: string): string {

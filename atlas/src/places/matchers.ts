@@ -71,6 +71,13 @@ export const inOnePiece: Matcher = {
   },
 };
 
+/** The name from its start, in whole syllables. Almost any sounds occur somewhere inside some name. */
+export const fromTheStart: Matcher = {
+  ...inOnePiece,
+  fit: (keys, key, at, typed) =>
+    opens(keys, key, at) && keys.startsUnit[at + typed.length] ? inOnePiece.fit(keys, key, at, typed) : 0,
+};
+
 /** Some of the name's units in order, which is how most short names are made: 北师大, beishida. */
 export const withGaps: Matcher = {
   literalLength: (typed) => (/^[a-z]{2}/.test(typed) ? 2 : 1),

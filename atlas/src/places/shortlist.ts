@@ -33,6 +33,11 @@ export class Shortlist {
     return fit + this.index.prominence[place] + this.focus.points > this.floor;
   }
 
+  /** From now on, takes only places that score within `points` of the best so far. */
+  narrowTo(points: number): void {
+    this.floor = Math.max(this.floor, (this.candidates[0]?.score ?? -Infinity) - points);
+  }
+
   offer(place: number, fit: number): void {
     if (!this.couldTake(place, fit)) return;
     const { index, candidates } = this;
@@ -50,6 +55,6 @@ export class Shortlist {
     if (listed) listed.score = Math.max(listed.score, score);
     else candidates.push({ place, score });
     candidates.sort((a, b) => b.score - a.score).splice(this.size);
-    if (candidates.length === this.size) this.floor = candidates[this.size - 1].score;
+    if (candidates.length === this.size) this.floor = Math.max(this.floor, candidates[this.size - 1].score);
   }
 }

@@ -1,6 +1,7 @@
 import { CENTRAL_BEIJING, clamp, METRES_PER_LAT, metresPerLng, type Vertex } from '@bjnav/core/geo';
 import { MAX_TILE_ZOOM, TILE_POINTS } from '@bjnav/core/tiles';
 import { cleanNames } from '../import/names';
+import { railwayStationName } from '../import/stationTags';
 import type { MapFeature } from '../pack';
 import type { Name, Shape } from './basemap';
 import { areaKind, boundaryKind, isUnseen, labelKind, lineKind, type Match } from './featureKinds';
@@ -83,7 +84,7 @@ export function featureNames({ tags, geometry }: MapFeature): Name[] {
   if (!match || (match.kind === 'river') !== (geometry.kind === 'line')) return [];
   const { kind, minZoom, maxZoom = MAX_TILE_ZOOM } = match;
   const { name } = cleanNames(tags);
-  const text = kind === 'railStation' ? name.replace(/(?<!站|楼)$/, '站') : name;
+  const text = kind === 'railStation' ? railwayStationName(name) : name;
   // OSM puts the city at its government's seat, out in Tongzhou.
   if (kind === 'city') return [{ kind, text, minZoom, maxZoom, parts: [[[CENTRAL_BEIJING.lat, CENTRAL_BEIJING.lng]]] }];
   if (geometry.kind !== 'area') {

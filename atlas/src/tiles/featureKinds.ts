@@ -1,8 +1,9 @@
+import { isSubwayStation, isTerminus } from '../import/stationTags';
+import { tagTable } from '../import/tagTable';
 import type { Tags } from '../pack';
 import type { LabelKind } from './labels/labelStyles';
 import type { ShapeKind } from './shapeStyles';
 
-/** The first row with a matching `key=value|value` decides. */
 type Row<Kind> = [tag: string, kind: Kind, minZoom: number, maxZoom?: number];
 
 export interface Match<Kind> {
@@ -11,13 +12,8 @@ export interface Match<Kind> {
   maxZoom?: number;
 }
 
-function matcher<Kind>(rows: Row<Kind>[]): (tags: Tags) => Match<Kind> | undefined {
-  const parsed = rows.map(([tag, kind, minZoom, maxZoom]) => {
-    const [key, values] = tag.split('=');
-    return { key, values: new Set<string | undefined>(values.split('|')), kind, minZoom, maxZoom };
-  });
-  return (tags) => parsed.find(({ key, values }) => values.has(tags[key]));
-}
+const matcher = <Kind>(rows: Row<Kind>[]): ((tags: Tags) => Match<Kind> | undefined) =>
+  tagTable(rows.map(([tag, kind, minZoom, maxZoom]) => [tag, { kind, minZoom, maxZoom }]));
 
 export const areaKind = matcher<ShapeKind>([
   ['natural=water', 'water', 7],
@@ -79,15 +75,14 @@ const NOT_THERE = /用地$|规划中|^规划|预留|在建|停用|废弃|已盖�
 
 export const isUnseen = ({ name = '', tunnel = 'no' }: Tags): boolean => tunnel !== 'no' || NOT_THERE.test(name);
 
-/** OSM's tags do not tell the capital from a district, nor a terminus from a goods yard. Their names do. */
+/** OSM's tags do not tell the capital from a district, nor an airport from an airfield. Their names do. */
 export function labelKind(tags: Tags): Match<LabelKind> | undefined {
   if (!tags.name || isUnseen(tags)) return undefined;
-  const isStation = tags.railway === 'station' || tags.public_transport === 'station';
   const match = plainLabelKind(tags);
   if (match?.kind === 'landmark' && tags.wikipedia) return { ...match, minZoom: 14 };
   if (match?.kind === 'district' && /^北京市?$/.test(tags.name)) return { kind: 'city', minZoom: 7, maxZoom: 10 };
   if (match?.kind === 'airport' && tags.name.endsWith('国际机场')) return { kind: 'airport', minZoom: 10 };
-  if (isStation && tags.station && tags.station !== 'train') return { kind: 'subway', minZoom: 14 };
-  if (isStation && /^北京.{0,2}站?$/.test(tags.name)) return { kind: 'railStation', minZoom: 12 };
+  if (isSubwayStation(tags)) return { kind: 'subway', minZoom: 14 };
+  if (isTerminus(tags)) return { kind: 'railStation', minZoom: 12 };
   return match;
 }

@@ -31,6 +31,7 @@ const town: OsmElement[] = [
   node(24),
   node(25, { railway: 'station', station: 'subway', name: '东单' }),
   node(26, { railway: 'station', station: 'subway', name: '东单' }),
+  node(28, { railway: 'station', station: 'subway', name: '高家园（未开通）' }),
   node(27, { amenity: 'parking', access: 'private' }),
   way(1, [10, 11, 12, 13, 999], { highway: 'primary', oneway: 'yes' }),
   way(2, [20, 21, 31, 30, 20], { amenity: 'hospital', name: '和平医院' }),

@@ -29,6 +29,13 @@ test.each<[Tags, string]>([
   [{ motor_vehicle: 'no', motorcar: 'destination' }, 'ends only'],
   [{ highway: 'service', service: 'parking_aisle' }, 'ends only'],
   [{ highway: 'service', name: '北五环辅路' }, 'both ways'],
+  [{ 'oneway:conditional': 'yes @ (07:00-20:00)' }, 'forwards'],
+  [{ oneway: 'no', 'oneway:conditional': '-1 @ (Mo-Fr 07:00-09:00; Sa 08:00-10:00)' }, 'backwards'],
+  [{ oneway: 'yes', 'oneway:conditional': 'no @ (22:00-06:00)' }, 'forwards'],
+  [{ oneway: 'yes', 'oneway:conditional': '-1 @ (17:00-20:00)' }, 'closed'],
+  [{ 'motor_vehicle:conditional': 'no @ (07:00-08:00)' }, 'ends only'],
+  [{ 'access:conditional': 'no @ (weight>8)' }, 'both ways'],
+  [{ highway: 'trunk', 'motor_vehicle:conditional': 'no @ (07:00-09:00)' }, 'both ways'],
 ])('%j is %s', (tags, expected) => {
   expect(driving(tags)).toBe(expected);
 });
@@ -54,13 +61,13 @@ test('a street behind a gate is no through road', () => {
   expect(roads.nodeFlags).toContain(NodeFlag.gate);
 });
 
-test('tunnels, layers, speed limits and exit signs reach the pack', () => {
+test.each(['exit_to', 'destination'])('tunnels, layers, speed limits and signs in %s reach the pack', (sign) => {
   const { pack, lettersAlong } = asciiMap('a-b-c', {
     ways: {
       ba: { highway: 'motorway', oneway: '-1', tunnel: 'yes', layer: '-2', maxspeed: '80' },
       bc: { highway: 'motorway_link', bridge: 'yes' },
     },
-    nodes: { b: { highway: 'motorway_junction', ref: '12', name: '五元桥', exit_to: '机场高速' } },
+    nodes: { b: { highway: 'motorway_junction', ref: '12', name: '五元桥', [sign]: '机场高速' } },
   });
   const { roads } = pack;
   const texts = (ids: Uint32Array) => [...ids].map((id) => readString(roads.strings, id));

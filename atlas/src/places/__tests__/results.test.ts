@@ -25,6 +25,11 @@ describe('ranking', () => {
     expect(search('青年湖公园')[0]).toMatchObject(at(9));
   });
 
+  test('a place asked for beside a landmark comes before the landmark', () => {
+    const { names } = town([spot('四元桥', 'station=subway'), spot('宜家家居', 'shop=furniture', 0.8)]);
+    expect(names('四元桥宜家')).toEqual(['宜家家居', '四元桥']);
+  });
+
   test('the larger namesake comes first', () => {
     const { search } = town([outline('滨河公园', 'leisure=park', 5, 50), outline('滨河公园', 'leisure=park', 9, 900)]);
     expect(search('滨河公园')).toMatchObject([at(9), at(5)]);
@@ -48,6 +53,27 @@ describe('ranking', () => {
   });
 });
 
+describe('below the first result', () => {
+  test('a name that opens with 北京 does not ask for all that ends alike', () => {
+    const stations = ['北京南站', '立水桥南', '南礼士路'].map((name, east) => spot(name, 'station=subway', 3 * east));
+    expect(town(stations).names('北京南站')).toEqual(['北京南站']);
+  });
+
+  test('scattered characters give way to a whole name', () => {
+    const base = spot('国家对外文化贸易基地', 'landuse=commercial', 9);
+    expect(town([base]).names('国贸')).toEqual(['国家对外文化贸易基地']);
+    expect(town([base, spot('国贸', 'station=subway')]).names('国贸')).toEqual(['国贸']);
+  });
+
+  test('the same sounds inside another name are no match', () => {
+    expect(town([spot('国务院侨务办公室', 'office=government')]).names('五元桥')).toEqual([]);
+  });
+
+  test.each(['3号楼', '甲12号', 'B座', 'B2', '北京南站12站台'])('%s is no place to drive to', (name) => {
+    expect(town([spot(name, 'building=yes')]).names(name)).toEqual([]);
+  });
+});
+
 describe('duplicates', () => {
   const park = [
     spot('紫竹院', 'highway=bus_stop', 0.5),
@@ -57,6 +83,17 @@ describe('duplicates', () => {
 
   test('a node, its outline and its bus stop are one result', () => {
     expect(town(park).search('紫竹院')).toMatchObject([at(0)]);
+  });
+
+  test('a terminus takes in its subway station, and is not called one', () => {
+    const { search } = town([spot('北京南', 'public_transport=station'), spot('北京南站', 'station=subway', 0.2)]);
+    expect(search('北京南站')).toMatchObject([{ name: '北京南站', address: '火车站' }]);
+    expect(search('bjnz', { lang: 'en' })).toMatchObject([{ name: 'Beijing South Railway Station' }]);
+  });
+
+  test("an interchange's exits are one bridge", () => {
+    const exits = [0, 0.4].map((east) => spot('健翔桥', 'highway=motorway_junction', east));
+    expect(town(exits).search('健翔桥')).toMatchObject([{ address: '桥' }]);
   });
 
   test('the station of the same name is another', () => {
@@ -125,6 +162,14 @@ describe('on a map with roads', () => {
       '商店 · 海淀区 · 二环内 · 近文化路',
     ]);
     expect(search('罗庄', { lang: 'en' })[0].address).toBe('Housing · Haidian · 3rd to 4th Ring · near Zhichun Road');
+  });
+
+  test('an English address line has no Chinese in it', () => {
+    expect(search('物美', { lang: 'en' }).map(({ address }) => address)).toContain(
+      'Shop · Haidian · 3rd to 4th Ring · near Zhichun Road and Taiyueyuan',
+    );
+    const shop = spot('物美', 'shop=yes', 0, { 'addr:street': '建国路', 'addr:housenumber': '88' });
+    expect(town([shop]).search('物美', { lang: 'en' })[0].address).toBe('Shop · 88 Jianguo Road');
   });
 
   test('a road is one result at its middle, and a namesake elsewhere is another', () => {

@@ -52,7 +52,7 @@ describe.each(
       二号航站楼: '首都机场2号航站楼',
       首都机场t2: '首都机场2号航站楼',
     },
-    'a name with its kind': { 中关村地铁站: '中关村', 北京北站: '北京北', 加油站: '中国石化' },
+    'a name with its kind': { 中关村地铁站: '中关村', 北京北站: '北京北站', 加油站: '中国石化' },
     'a name after the city and district': { 北京圆明园: '圆明园遗址公园', 北京市东城区银河SOHO: '银河SOHO' },
     pinyin: {
       chaoyangdayuecheng: '朝阳大悦城',
@@ -73,7 +73,7 @@ describe.each(
       'the old summer palace': '圆明园遗址公园',
       'palace summer': '圆明园遗址公园',
       'Chaoyang Park': '朝阳公园',
-      'Beijing North Railway Station': '北京北',
+      'Beijing North Railway Station': '北京北站',
       mcdonalds: '麦当劳',
     },
     'full-width and spaced text': {

@@ -13,7 +13,7 @@ const NICKNAMES = new Map(
     中国人民革命军事博物馆: ['军博'],
     首都博物馆: ['首博'],
     故宫博物院: ['紫禁城'],
-    中央电视台总部: ['大裤衩'],
+    中央电视台总部: ['大裤衩', '央视大楼', 'CCTV'],
     中信大厦: ['中国尊'],
     工人体育场: ['工体'],
     首都体育馆: ['首体'],
@@ -21,14 +21,30 @@ const NICKNAMES = new Map(
     全国农业展览馆: ['农展馆'],
     奥林匹克森林公园: ['奥森'],
     国贸: ['CBD'],
+    中国国际贸易中心: ['国贸中心', '国贸商城'],
+    五棵松体育馆: ['凯迪拉克中心'],
     北京西站: ['北京西客站'],
     北京大学: ['北大', 'PKU'],
     中国人民大学: ['人大'],
     中央民族大学: ['民大'],
+    北京航空航天大学: ['北航'],
+    北京理工大学: ['北理', '北理工'],
+    北京师范大学: ['北师大'],
+    首都师范大学: ['首师大'],
+    北京邮电大学: ['北邮'],
+    北京交通大学: ['北交大'],
+    北京科技大学: ['北科大'],
+    北京工业大学: ['北工大'],
+    北京林业大学: ['北林', '林大'],
+    中国农业大学: ['农大'],
+    中国政法大学: ['法大'],
+    北京外国语大学: ['北外'],
+    北京第二外国语学院: ['二外'],
+    中央戏剧学院: ['中戏'],
     北京语言大学: ['北语'],
     北京化工大学: ['北化'],
     北京电影学院: ['北影', '北电'],
-    中国传媒大学: ['广院'],
+    中国传媒大学: ['中传', '广院'],
     对外经济贸易大学: ['贸大'],
     北京大学第一医院: ['北大医院'],
     中国人民解放军总医院: ['301医院'],
@@ -57,7 +73,7 @@ const SHORTENINGS: ((name: string) => string)[] = [
 const MAY_BE_SHORTENED = /机场|航站楼|[大中小科]学|十/;
 
 const nicknamesOf = (name: string): string[] =>
-  NICKNAMES.get(name) ?? NICKNAMES.get(name.replace(/^北京|大楼$/g, '')) ?? [];
+  NICKNAMES.get(name.replace(/[(（].*/, '')) ?? NICKNAMES.get(name.replace(/^北京|大楼$/g, '')) ?? [];
 
 export const hasNickname = (name: string): boolean => nicknamesOf(name).length > 0;
 
@@ -69,7 +85,7 @@ function everydayNames({ name, kind }: Place): string[] {
   }
   const stem = name.replace(/(?:火车|地铁)?站$/, '');
   if (kind === KINDS.subwayStation) names.push(`${stem}站`, `${name}地铁站`);
-  if (kind === KINDS.railwayStation || (kind === KINDS.subwayStation && stem !== name))
+  if (kind === KINDS.terminus || kind === KINDS.railwayStation || (kind === KINDS.subwayStation && stem !== name))
     names.push(`${stem}站`, `${stem}火车站`);
   if (kind === KINDS.district) names.push(name.replace(/(?<=..)[区市]$/, ''));
   return names;

@@ -1,5 +1,8 @@
+import { memoized } from '../../directions/caches';
 import { foldUnit, hasHan, unitsOf } from '../fold';
-import { type CharacterTables, KeyForm } from '../placeIndex';
+import { KeyForm } from '../placeIndex';
+import { characterTables } from './characterTables';
+import type { Kind } from './kinds';
 import { coreOf } from './nameParts';
 import type { Place } from './place';
 import { spellUnits } from './spelling';
@@ -11,14 +14,14 @@ export interface Key {
   core: readonly [start: number, end: number];
 }
 
-function keysOfName(characters: CharacterTables, name: string, form: number): Key[] {
+function keysOfName(name: string, form: number): Key[] {
   const units = unitsOf(name);
   if (!hasHan(name)) {
     const isPrefixed = units.length > 1 && (units[0] === 'beijing' || units[0] === 'the');
     return [{ units, form, core: [Number(isPrefixed), units.length] }];
   }
   const core = coreOf(units.map((unit) => unit[0]).join(''));
-  const keys: Key[] = [{ units: units.map((unit) => foldUnit(characters, unit)), form, core }];
+  const keys: Key[] = [{ units: units.map((unit) => foldUnit(characterTables(), unit)), form, core }];
   const { dictionary, local } = spellUnits(units);
   for (const syllables of local.every((syllable, i) => syllable === dictionary[i]) ? [local] : [local, dictionary]) {
     const initials = syllables.map((syllable, i) => (syllable === units[i] ? syllable : syllable[0]));
@@ -27,15 +30,13 @@ function keysOfName(characters: CharacterTables, name: string, form: number): Ke
   return keys;
 }
 
+const keysOfKind = memoized(({ askedForAs }: Kind) => askedForAs.flatMap((text) => keysOfName(text, KeyForm.category)));
+
 /** Every way to type the place. */
-export function keysOf(characters: CharacterTables, place: Place): Key[] {
-  const { name, nameEn, otherNames, street, kind } = place;
-  const names = new Set([name, nameEn, ...otherNames, street]);
-  names.delete('');
-  return [
-    ...[...names].flatMap((text) =>
-      keysOfName(characters, text, text === name || text === nameEn ? KeyForm.name : KeyForm.otherName),
-    ),
-    ...kind.askedForAs.flatMap((text) => keysOfName(characters, text, KeyForm.category)),
-  ];
+export function keysOf({ name, nameEn, otherNames, street, kind }: Place): Key[] {
+  const keys: Key[] = [];
+  for (const text of new Set([name, nameEn, ...otherNames, street])) {
+    if (text) keys.push(...keysOfName(text, text === name || text === nameEn ? KeyForm.name : KeyForm.otherName));
+  }
+  return keys.concat(keysOfKind(kind));
 }

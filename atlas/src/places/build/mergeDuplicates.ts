@@ -8,7 +8,8 @@ const FOR_EACH_DOUBLING = 1.5;
 
 /** How far apart two namesakes may lie and be one place. */
 function reachM({ kind: kept }: Place, { kind: lesser }: Place): number {
-  if (kept === lesser) return kept.spanM;
+  if (kept === lesser) return (kept === KINDS.sight ? 2 : 1) * kept.spanM;
+  if (kept === KINDS.terminus) return kept.spanM;
   if (lesser === KINDS.busStop) return lesser.spanM;
   // A station or a road that is named after a place is somewhere else to drive to.
   const isWay = [kept, lesser].some((kind) => kind === KINDS.subwayStation || kind === KINDS.road);
@@ -21,7 +22,7 @@ function mergeNamesakes(namesakes: Place[]): Place[] {
   for (const place of namesakes.sort(
     (a, b) => b.kind.weight - a.kind.weight || b.standing - a.standing || a.lat - b.lat,
   )) {
-    const mostLat = (2 * place.kind.spanM + KINDS.other.spanM) / METRES_PER_LAT;
+    const mostLat = (2 * place.kind.spanM + KINDS.terminus.spanM) / METRES_PER_LAT;
     const group = groups.find(
       ([kept]) => Math.abs(kept.lat - place.lat) <= mostLat && distanceM(kept, place) <= reachM(kept, place),
     );

@@ -7,6 +7,7 @@ import { hasHan, unitsOf } from '../fold';
 import { spellUnits } from './spelling';
 
 const PARTS: Tags = { 东: 'East', 南: 'South', 西: 'West', 北: 'North', 中: 'Middle' };
+/** Translated only at the end of a name: 桥 is Bridge in 三元桥, and not in 酒仙桥路. */
 const KIND_WORDS: Tags = {
   高速路: 'Expressway',
   高速: 'Expressway',
@@ -25,12 +26,49 @@ const KIND_WORDS: Tags = {
   桥: 'Bridge',
   环岛: 'Roundabout',
   隧道: 'Tunnel',
-  区: 'District',
+  收费站: 'Toll Gate',
+  站: 'Station',
+  镇: 'Town',
+  家园: 'Jiayuan',
+  花园: 'Garden',
 };
-const STEMS: Tags = { 机场: 'Airport', 首都机场: 'Capital Airport' };
+/** Translated wherever they stand. */
+const WORDS: Tags = {
+  东长安街: "East Chang'an Avenue",
+  西长安街: "West Chang'an Avenue",
+  北京站: 'Beijing Station',
+  北京: 'Beijing',
+  东站: 'East Station',
+  南站: 'South Station',
+  西站: 'West Station',
+  北站: 'North Station',
+  首都: 'Capital',
+  国家: 'National',
+  国际: 'International',
+  第二: 'Second',
+  奥林匹克: 'Olympic',
+  机场: 'Airport',
+  森林: 'Forest',
+  公园: 'Park',
+  大学: 'University',
+  医院: 'Hospital',
+  体育场: 'Stadium',
+  博物馆: 'Museum',
+  购物中心: 'Mall',
+  广场: 'Square',
+  滨河: 'Riverside',
+  东里: 'Dongli',
+  南里: 'Nanli',
+  西里: 'Xili',
+  北里: 'Beili',
+  小区: 'Estate',
+  社区: 'Estate',
+  公寓: 'Apartments',
+};
 
 const RING = /^([东南西北])?(.环)([东南西北中])?路?$/;
 const ROAD = new RegExp(`^(.{2,}?)(?:([东南西北中])?(${Object.keys(KIND_WORDS).join('|')}))?$`);
+const AROUND_WORDS = new RegExp(`(${Object.keys(WORDS).join('|')})`);
 
 /** One word, with an apostrophe where a syllable would run into the one before: Chang'an. */
 function asWord(text: string): string {
@@ -47,15 +85,16 @@ function asWord(text: string): string {
 
 function translate(name: string): string {
   if (!hasHan(name)) return '';
+  if (WORDS[name]) return WORDS[name];
   if (/..辅[路道]$/.test(name)) return `${romanize(name.slice(0, -2)) || name.slice(0, -2)} service road`;
   const [, side = '', ringText, section = ''] = RING.exec(name) ?? [];
   const ring = RINGS.map(ringName).find(({ zh }) => zh === ringText);
   const [, stem = name, part = '', kind = ''] = ROAD.exec(name) ?? [];
   const words = ring
     ? [PARTS[side], ring.en, PARTS[section], 'Road']
-    : [STEMS[stem] ?? asWord(stem), PARTS[part], KIND_WORDS[kind]];
+    : [...stem.split(AROUND_WORDS).map((text) => text && (WORDS[text] ?? asWord(text))), PARTS[part], KIND_WORDS[kind]];
   return words.filter(Boolean).join(' ');
 }
 
-/** An English name for a road that the map names in Chinese only: `Zhongguancun East Road`, `North 4th Ring West Road`. */
+/** An English name made from a Chinese one: `Zhongguancun East Road`, `North 4th Ring West Road`. */
 export const romanize = memoized((name: string) => translate(everydayRoadName(name)));
