@@ -4,7 +4,7 @@ import type { Course, Journey, Stance } from './journey';
 import { isShunned, type Occasion } from './occasion';
 
 /** How many times over time under a broken rule counts. */
-export const BAN_WEIGHT = 5;
+export const BAN_WEIGHT = 8;
 
 /** A course as judged at its passing times. */
 export interface Candidate {
