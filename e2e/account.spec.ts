@@ -84,12 +84,12 @@ test('signing out in one tab takes the account out of the others', async ({ page
   await tap(page, 'upload-vehicles');
   const otherTab = await context.newPage();
   await otherTab.goto('/');
-  await expect(otherTab.getByTestId('map-vehicle')).toBeVisible();
+  await tap(otherTab, 'tab-settings');
+  await expect(shown(otherTab, 'account-entry')).toContainText('Driver');
 
-  await Promise.all([
-    otherTab.waitForEvent('load'),
-    tap(page, 'tab-settings', 'account-entry', 'sign-out', 'sheet-confirm'),
-  ]);
+  await tap(page, 'tab-settings', 'account-entry', 'sign-out', 'sheet-confirm');
+  await expect(shown(otherTab, 'account-entry')).toContainText('Sign in');
+  await otherTab.reload();
   await tap(otherTab, 'tab-settings');
   await expect(shown(otherTab, 'account-entry')).toContainText('Sign in');
   await expectNoAccountStored(page);

@@ -1,4 +1,5 @@
 import { MAX_VEHICLES } from '@bjnav/core/api';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { BEIJING_CAR, Client, HEBEI_CAR } from './client';
@@ -19,8 +20,11 @@ import {
 } from './phone';
 import { store } from '@/app/store';
 import { serverVehicleSeen } from '@/features/account/accountSlice';
+import { signOut } from '@/features/account/sessionThunks';
 import { CommentList } from '@/features/comments/CommentList';
+import { reminderSwitched } from '@/features/permits/permitsSlice';
 import { saveVehicle } from '@/features/vehicles/saveVehicle';
+import { selectTraits } from '@/features/vehicles/traits';
 import {
   permitRecorded,
   selectRecordedPermits,
@@ -179,6 +183,47 @@ describe('vehicles', () => {
     await happen(() => store.dispatch(serverVehicleSeen(lost)));
     await leaveAndReturn();
     expect([platesHere(), platesThere()]).toEqual([[BEIJING_CAR.plate], [BEIJING_CAR.plate]]);
+  });
+});
+
+describe('signing out', () => {
+  const permit = { type: 'sixRing', from: '2027-01-06', to: '2027-01-12' } as const;
+
+  async function leaveWithRecordedPermit() {
+    const { id } = await elsewhere.upload();
+    await launchSignedIn();
+    await happen(() => {
+      store.dispatch(permitRecorded({ ...permit, id: 'held', vehicleId: id }));
+      store.dispatch(reminderSwitched({ id: 'held', enabled: true }));
+    });
+    await happen(() => store.dispatch(signOut()));
+    await open('SignIn');
+    return id;
+  }
+
+  it('gives back a recorded permit and its reminder at the next sign-in', async () => {
+    await AsyncStorage.setItem('damaged.user.vehicles.1', HEBEI_CAR.plate);
+    const id = await leaveWithRecordedPermit();
+    expect(await allThatIsStored()).not.toContain(HEBEI_CAR.plate);
+    expect(notificationCentre.scheduled.size).toBe(0);
+    await fillInSignIn();
+    expect([selectTraits(store.getState(), id)!.permits, notificationCentre.scheduled.size]).toEqual([[permit], 1]);
+  });
+
+  it('does not give it to a vehicle whose plate was changed meanwhile', async () => {
+    const id = await leaveWithRecordedPermit();
+    await elsewhere.ok('PUT', `/vehicles/${id}`, { ...HEBEI_CAR, plate: '冀A12354' });
+    await fillInSignIn();
+    expect(selectTraits(store.getState(), id)!.permits).toEqual([]);
+  });
+
+  it('keeps a vehicle that never reached the server', async () => {
+    await elsewhere.upload();
+    await launchSignedIn();
+    world.unreachable = /./;
+    await happen(() => addVehicle(BEIJING_CAR));
+    await happen(() => store.dispatch(signOut()));
+    expect(selectVehicles(store.getState())).toMatchObject([{ ...BEIJING_CAR, ownerId: null }]);
   });
 });
 

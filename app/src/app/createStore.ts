@@ -15,6 +15,8 @@ interface OpenedStore {
   storeReady: Promise<void>;
   /** Writes what is waiting. Background tasks need it, because Android pauses the timer that would. */
   flushStore: () => Promise<void>;
+  /** Loads what another tab of the browser has stored since. */
+  takeInStoredChanges: () => Promise<void>;
 }
 
 const storageMiddleware =
@@ -26,12 +28,6 @@ const storageMiddleware =
     if (localDataCleared.match(action)) {
       dispatch(api.util.resetApiState());
       storage.erase().catch(reportCrash);
-    }
-    // Without this, a tab left open would write its old list over a vehicle added in another.
-    if (api.internalActions.onFocus.match(action)) {
-      storage
-        .changedElsewhere()
-        .then((slices) => slices.forEach((slice) => dispatch({ type: REHYDRATE, ...slice })), reportCrash);
     }
     return result;
   };
@@ -48,5 +44,9 @@ export function createStore(): OpenedStore {
   const storeReady = new Promise<void>((resolve) => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });
-  return { store, storeReady, flushStore: persistor.flush };
+  async function takeInStoredChanges(): Promise<void> {
+    await storeReady;
+    for (const slice of await storage.changedElsewhere()) store.dispatch({ type: REHYDRATE, ...slice });
+  }
+  return { store, storeReady, flushStore: persistor.flush, takeInStoredChanges };
 }

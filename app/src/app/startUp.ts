@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { selectUser } from '@/features/account/accountSlice';
 import { startCrashReports } from '@/services/crashReports';
 import { voiceList } from '@/services/speech';
+import { followOtherTabs } from './followOtherTabs';
 import { flushStore, store } from './store';
 
 /** What runs once for each process, before anything is drawn. */
@@ -12,6 +13,7 @@ export function startUp(): void {
   void preventAutoHideAsync();
   setupListeners(store.dispatch);
   voiceList.watch();
+  followOtherTabs();
   // The system may end a background app with no warning.
   AppState.addEventListener('change', (state) => state !== 'active' && void flushStore());
 }

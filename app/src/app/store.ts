@@ -6,4 +6,4 @@ export type { AppDispatch } from './createStore';
 export type { RootState };
 export type AppThunk<T = void> = ThunkAction<T, RootState, undefined, UnknownAction>;
 
-export const { store, storeReady, flushStore } = createStore();
+export const { store, storeReady, flushStore, takeInStoredChanges } = createStore();

@@ -3,6 +3,7 @@ import { useAppDispatch, useAppSelector } from '@/app/hooks';
 import { reminderSwitchesDropped, selectAwaitsResult } from '@/features/permits/permitsSlice';
 import { readPermission } from '@/features/reminders/permission';
 import { reminderNotice, selectReminders } from '@/features/reminders/reminders';
+import { selectRecordedPermits } from '@/features/vehicles/vehiclesSlice';
 import { useLanguage } from '@/i18n';
 import { navigationRef } from '@/navigation/navigationRef';
 import { reportCrash } from '@/services/crashReports';
@@ -26,6 +27,7 @@ export function useNotifications(): void {
   const lang = useLanguage();
   const { state: permission } = useNotificationPermission();
   const reminders = useAppSelector(selectReminders);
+  const recorded = useAppSelector(selectRecordedPermits);
   const switches = useAppSelector(({ permits }) => permits.reminders);
   const wantsResults = useAppSelector((state) => state.permits.resultsOn && selectAwaitsResult(state));
 
@@ -40,9 +42,10 @@ export function useNotifications(): void {
   }, [reminders, permission, lang]);
 
   useEffect(() => {
-    const orphans = Object.keys(switches).filter((id) => !reminders.some((reminder) => reminder.id === id));
+    const permits = [...reminders, ...recorded];
+    const orphans = Object.keys(switches).filter((id) => !permits.some((permit) => permit.id === id));
     if (orphans.length > 0) dispatch(reminderSwitchesDropped(orphans));
-  }, [reminders, switches, dispatch]);
+  }, [reminders, recorded, switches, dispatch]);
 
   useEffect(() => {
     (wantsResults ? push.register() : push.unregister()).catch(reportCrash);

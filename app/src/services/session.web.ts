@@ -6,8 +6,3 @@ export const readToken = async (): Promise<string | null> => localStorage.getIte
 export const saveToken = async (token: string): Promise<void> => localStorage.setItem(KEY, token);
 
 export const forgetToken = async (): Promise<void> => localStorage.removeItem(KEY);
-
-// Another tab has signed out. Left running, this one would store its own copy of the account again.
-window.addEventListener('storage', ({ key, newValue }) => {
-  if (key === KEY && newValue === null) window.location.reload();
-});

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { rulesReceived } from '@/features/reference/referenceSlice';
 import { settingsChanged } from '@/features/settings/settingsSlice';
 import { vehicleSaved } from '@/features/vehicles/vehiclesSlice';
-import { api } from '@/services/api/base';
 import { CHUNK_LENGTH } from '@/services/storage/chunkedStorage';
 import { readStored } from '@/services/storage/storedSlice';
 import { HEBEI_CAR as car } from '@/testing/vehicles';
@@ -77,6 +76,16 @@ it.each(['{"items":[{"plate":"京A1', '{"items":7,"_persist":{"version":1,"rehyd
   },
 );
 
+it('loses only the record or the field that is damaged, and says so once', async () => {
+  const items = [{ ...car, energy: 'steam' }, car, null];
+  const stored = { items, chosenId: 7, _persist: { version: 1, rehydrated: true } };
+  await AsyncStorage.setItem('user.vehicles', JSON.stringify(stored));
+  const vehicles = { items: [car], chosenId: null, recordedPermits: [] };
+  expect(await run()).toMatchObject({ vehicles, storage: { 'user.vehicles': 'damaged' } });
+  const next = await run();
+  expect([next.vehicles.items, next.storage]).toEqual([[car], {}]);
+});
+
 it('writes nothing over data from a later release', async () => {
   const newer = JSON.stringify({ garage: [car], _persist: { version: 999, rehydrated: true } });
   await AsyncStorage.setItem('user.vehicles', newer);
@@ -93,15 +102,21 @@ it('writes nothing over data that it failed to read', async () => {
 });
 
 it("takes in another tab's vehicle before it adds its own", async () => {
-  const { store, storeReady, flushStore } = createStore();
+  const { store, storeReady, flushStore, takeInStoredChanges } = createStore();
   await storeReady.then(flushStore);
   await run(vehicleSaved(car));
-  store.dispatch(api.internalActions.onFocus());
-  await new Promise(setImmediate);
+  await takeInStoredChanges();
   const second = { ...car, id: car.id.replace('5', '6'), plate: '津A12346' };
   store.dispatch(vehicleSaved(second));
   await flushStore();
   expect((await run()).vehicles.items).toEqual([car, second]);
+});
+
+it('writes no user data that it only read, so a tab that starts never undoes what another is doing', async () => {
+  await run(vehicleSaved(car), settingsChanged({ voiceOff: true }));
+  jest.mocked(AsyncStorage.setItem).mockClear();
+  await run();
+  expect(AsyncStorage.setItem).not.toHaveBeenCalledWith(expect.stringMatching(/^user/), expect.anything());
 });
 
 it('gives up the cache to save a vehicle when storage is full', async () => {
@@ -131,7 +146,10 @@ it('runs the migrations that stored data has not had, in order', async () => {
   const step = (version) => (state) => ({ ...state, steps: [...state.steps, version] });
   const slice = {
     schema: z.object({ steps: z.array(z.number()) }),
+    reducer: () => ({ steps: [] }),
     migrations: { 2: step(2), 3: step(3), 4: step(4) },
   };
-  expect(await readStored('{"steps":[],"_persist":{"version":2,"rehydrated":true}}', slice)).toEqual({ steps: [3, 4] });
+  expect(await readStored('{"steps":[],"_persist":{"version":2,"rehydrated":true}}', slice)).toEqual({
+    state: { steps: [3, 4] },
+  });
 });

@@ -6,7 +6,7 @@ import { useStrings } from '@/i18n';
 import { FailureNote } from './FailureNote';
 import { signOut } from './sessionThunks';
 import { strings } from './strings';
-import { selectVehicleChange } from './vehicleChanges';
+import { selectUnsentVehicles } from './vehicleChanges';
 
 export interface LeavingSheetProps {
   visible: boolean;
@@ -17,7 +17,7 @@ export interface LeavingSheetProps {
 export function SignOutSheet({ onLeft, ...sheet }: LeavingSheetProps): ReactElement {
   const t = useStrings(strings);
   const request = useRequest(signOut);
-  const hasUnsent = useAppSelector((state) => selectVehicleChange(state) !== null);
+  const hasUnsent = useAppSelector((state) => selectUnsentVehicles(state).length > 0);
   return (
     <QuestionSheet
       {...sheet}
@@ -27,7 +27,7 @@ export function SignOutSheet({ onLeft, ...sheet }: LeavingSheetProps): ReactElem
       busy={request.busy}
       onConfirm={async () => (await request.run()).succeeded && onLeft()}
     >
-      {hasUnsent && <Note tone="caution" text={t.signOutUnsent} />}
+      {hasUnsent && <Note tone="info" text={t.signOutUnsent} />}
       <FailureNote error={request.error} />
     </QuestionSheet>
   );

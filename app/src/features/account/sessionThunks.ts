@@ -2,21 +2,30 @@ import type { Credentials, NewPassword, Profile, ResetReply, SessionReply } from
 import { localDataCleared } from '@/app/actions';
 import { type AppThunk, flushStore } from '@/app/store';
 import { linkRefused } from '@/features/permits/permitsSlice';
-import { vehicleRemoved } from '@/features/vehicles/vehiclesSlice';
+import { vehicleLeft, vehicleSaved } from '@/features/vehicles/vehiclesSlice';
 import { selectLanguage } from '@/i18n';
 import { toFailure } from '@/lib/failure';
 import { accountApi } from '@/services/api/account';
 import { notifier } from '@/services/notifications/notifier';
 import { forgetToken, readToken, saveToken } from '@/services/session';
+import { eraseDamagedCopies } from '@/services/storage';
 import { selectUser, sessionExpired, signedOut, userReceived } from './accountSlice';
-import { selectAccountVehicles } from './vehicleChanges';
+import { selectAccountVehicles, selectUnsentVehicles } from './vehicleChanges';
 
-const forgetAccount = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  await forgetToken();
+/** A vehicle that the server has yet to get exists nowhere else, so it stays as the device's own. */
+export const forgetAccountData = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const vehicles = selectAccountVehicles(getState());
+  const unsent = selectUnsentVehicles(getState());
   dispatch(signedOut());
-  for (const { id } of vehicles) dispatch(vehicleRemoved(id));
-  await Promise.all([notifier.dismissShown(), flushStore()]);
+  for (const vehicle of vehicles) {
+    dispatch(unsent.includes(vehicle) ? vehicleSaved({ ...vehicle, ownerId: null }) : vehicleLeft(vehicle));
+  }
+  await Promise.all([notifier.dismissShown(), flushStore(), eraseDamagedCopies()]);
+};
+
+const forgetAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await forgetToken();
+  await dispatch(forgetAccountData());
 };
 
 const enter =

@@ -39,9 +39,8 @@ export const strings = defineStrings({
     nicknameSaved: 'Nickname saved',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
-    signOutText:
-      "The account's vehicles, applications and reminders leave this device until you sign in again. Permits that you recorded yourself on those vehicles are erased.",
-    signOutUnsent: 'Changes to your vehicles have not reached the server yet, and would be lost.',
+    signOutText: "The account's vehicles, applications and reminders leave this device until you sign in again.",
+    signOutUnsent: 'A vehicle whose changes have not reached the server stays on this device.',
     requestDeletion: 'Request deletion',
     deletionQuestion: 'Delete your account?',
     deletionText:
@@ -92,8 +91,8 @@ export const strings = defineStrings({
     nicknameSaved: '昵称已保存',
     signOut: '退出登录',
     signOutQuestion: '退出登录？',
-    signOutText: '账号下的车辆、申请和提醒将从本机移除，再次登录后恢复。在这些车辆上自行登记的进京证会被清除。',
-    signOutUnsent: '车辆的修改尚未同步到服务器，退出后将丢失。',
+    signOutText: '账号下的车辆、申请和提醒将从本机移除，再次登录后恢复。',
+    signOutUnsent: '尚未同步到账号的车辆会保留在本机。',
     requestDeletion: '申请注销账号',
     deletionQuestion: '注销账号？',
     deletionText:

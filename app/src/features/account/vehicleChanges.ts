@@ -16,13 +16,17 @@ export const selectDeviceOnlyVehicles = createSelector([selectVehicles, selectUs
   vehicles.filter(({ ownerId }) => ownerId !== user?.uid),
 );
 
+export const selectUnsentVehicles = createSelector(
+  [selectAccountVehicles, (state: RootState) => state.account.serverVehicles],
+  (here, there) => here.filter((vehicle) => !there.some((held) => FIELDS.every((key) => held[key] === vehicle[key]))),
+);
+
 /** The next thing that the server has not been told. It is read from the state, so an edit made offline is never lost. */
 export function selectVehicleChange(state: RootState): VehicleChange | null {
-  const here = selectAccountVehicles(state);
   const { serverVehicles: there, removedVehicleIds } = state.account;
   if (removedVehicleIds.length > 0) return { kind: 'remove', id: removedVehicleIds[0] };
 
-  const changed = here.filter((vehicle) => !there.some((held) => FIELDS.every((key) => held[key] === vehicle[key])));
+  const changed = selectUnsentVehicles(state);
   // The server holds a plate once, so a vehicle that takes over another's plate waits for that one to give it up.
   const vehicle =
     changed.find(({ id, plate }) => !there.some((held) => held.plate === plate && held.id !== id)) ?? changed.at(0);

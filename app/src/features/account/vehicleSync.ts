@@ -27,7 +27,9 @@ const save =
         dispatch(vehicleReplaced({ id: sent.id, vehicle: { ...current, id: saved.id } }));
       }
     } catch (error) {
-      if (toFailure(error).kind !== 'rejected') throw error;
+      const { kind, code } = toFailure(error);
+      // With no code, the refusal is a proxy's or a Wi-Fi portal's, and passes.
+      if (kind !== 'rejected' || !code) throw error;
       // The account is full. The vehicle stays on the device, and does not hold up the others.
       dispatch(changeOwner([sent.id], null));
     }

@@ -28,6 +28,17 @@ function dropPermits(state: VehiclesState, vehicleId: string): void {
   state.recordedPermits = state.recordedPermits.filter((permit) => permit.vehicleId !== vehicleId);
 }
 
+function movePermits(state: VehiclesState, fromId: string, toId: string): void {
+  for (const permit of state.recordedPermits) if (permit.vehicleId === fromId) permit.vehicleId = toId;
+}
+
+/**
+ * What a vehicle's recorded permits wait under while its owner is signed out. The checksum is too short to give the
+ * plate away, and keeps them from a vehicle whose plate another device has changed meanwhile.
+ */
+const absentId = ({ id, plate }: Vehicle): string =>
+  `${id} ${[...plate].reduce((sum, character) => (sum * 257 + character.charCodeAt(0)) % 65_521, 0)}`;
+
 const slice = createSlice({
   name: 'vehicles',
   initialState,
@@ -38,13 +49,19 @@ const slice = createSlice({
       if (held?.plate !== vehicle.plate) dropPermits(state, vehicle.id);
       if (held) Object.assign(held, vehicle);
       else state.items.push(vehicle);
+      movePermits(state, absentId(vehicle), vehicle.id);
     },
     /** The same car under another id, as when the account already has its plate. */
     vehicleReplaced(state, { payload: { id, vehicle } }: PayloadAction<{ id: string; vehicle: Vehicle }>) {
       const items = state.items.map((item) => (item.id === id || item.id === vehicle.id ? vehicle : item));
       state.items = [...new Set(items)];
       if (state.chosenId === id) state.chosenId = vehicle.id;
-      for (const permit of state.recordedPermits) if (permit.vehicleId === id) permit.vehicleId = vehicle.id;
+      for (const earlierId of [id, absentId(vehicle)]) movePermits(state, earlierId, vehicle.id);
+    },
+    /** It goes with its account. Its recorded permits are on no server, so they stay for its return. */
+    vehicleLeft(state, { payload: vehicle }: PayloadAction<Vehicle>) {
+      state.items = state.items.filter(({ id }) => id !== vehicle.id);
+      movePermits(state, vehicle.id, absentId(vehicle));
     },
     vehicleRemoved(state, { payload: id }: PayloadAction<string>) {
       state.items = state.items.filter((item) => item.id !== id);
@@ -64,8 +81,15 @@ const slice = createSlice({
 });
 
 export const vehiclesReducer = slice.reducer;
-export const { vehicleSaved, vehicleReplaced, vehicleRemoved, vehicleChosen, permitRecorded, recordedPermitRemoved } =
-  slice.actions;
+export const {
+  vehicleSaved,
+  vehicleReplaced,
+  vehicleLeft,
+  vehicleRemoved,
+  vehicleChosen,
+  permitRecorded,
+  recordedPermitRemoved,
+} = slice.actions;
 
 export const selectVehicles = (state: RootState): Vehicle[] => state.vehicles.items;
 

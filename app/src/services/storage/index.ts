@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { PersistedState } from 'redux-persist';
+import { inTurn } from '@/lib/inTurn';
 import { chunkedStorage } from './chunkedStorage';
 import { persistOn, readStored, type StoredSlice } from './storedSlice';
 
@@ -16,12 +19,21 @@ export interface DeviceStorage {
   erase: () => Promise<void>;
 }
 
+const DAMAGED = 'damaged.';
+
+/** They may hold an account's data, which nothing can pick out of them. */
+export async function eraseDamagedCopies(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(DAMAGED));
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}
+
 export function createDeviceStorage(report: (key: string, trouble: StorageTrouble | null) => void): DeviceStorage {
   const untouchable = new Set<string>();
   const unsaved = new Set<string>();
   const cacheKeys: string[] = [];
   const loaders = new Map<string, () => Promise<object | undefined>>();
   const lastSeen = new Map<string, string | null>();
+  const justRead = new Map<string, object>();
 
   function leaveAlone(key: string, trouble: StorageTrouble): undefined {
     untouchable.add(key);
@@ -32,20 +44,24 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
     try {
       const text = await AsyncStorage.getItem(slice.key);
       lastSeen.set(slice.key, text);
-      if (text === null) return undefined;
-      const state = await readStored(text, slice);
-      if (state === 'newer') return leaveAlone(slice.key, 'newer');
-      if (state !== 'damaged') return state;
-      await AsyncStorage.setItem(`damaged.${slice.key}.${Date.now()}`, text);
-      report(slice.key, 'damaged');
-      return undefined;
+      const { state, fault } = await readStored(text, slice);
+      if (fault === 'newer') return leaveAlone(slice.key, fault);
+      if (fault) {
+        await AsyncStorage.setItem(`${DAMAGED}${slice.key}.${Date.now()}`, text ?? '');
+        report(slice.key, fault);
+      } else justRead.set(slice.key, state);
+      return state;
     } catch {
       return leaveAlone(slice.key, 'unreadable');
     }
   }
 
-  async function saveUserData(key: string, text: string): Promise<void> {
-    if (untouchable.has(key)) return;
+  async function saveUserData(key: string, stored: NonNullable<PersistedState>): Promise<void> {
+    // redux-persist writes back what it has just read, which would undo what another tab wrote meanwhile.
+    if (shallowEqual(stored, { ...justRead.get(key), _persist: stored._persist })) return;
+    justRead.delete(key);
+    const text = JSON.stringify(stored);
+    if (untouchable.has(key) || (text === lastSeen.get(key) && !unsaved.has(key))) return;
     try {
       await AsyncStorage.setItem(key, text).catch(async () => {
         await Promise.all(cacheKeys.map(chunkedStorage.removeItem));
@@ -62,15 +78,14 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
   return {
     userData(slice) {
       // In order, so that a write that is tried again never lands on top of a later one.
-      let saving = Promise.resolve();
-      const save = (text: string): Promise<void> => (saving = saving.then(() => saveUserData(slice.key, text)));
+      const save = inTurn((stored: NonNullable<PersistedState>) => saveUserData(slice.key, stored));
       loaders.set(slice.key, () => loadUserData(slice));
       return persistOn({ load: () => loadUserData(slice), save }, slice);
     },
     cache(slice) {
       cacheKeys.push(slice.key);
       return persistOn(
-        { load: () => loadCache(slice), save: (text) => chunkedStorage.setItem(slice.key, text) },
+        { load: () => loadCache(slice), save: (state) => chunkedStorage.setItem(slice.key, JSON.stringify(state)) },
         slice,
       );
     },
@@ -84,12 +99,14 @@ export function createDeviceStorage(report: (key: string, trouble: StorageTroubl
     },
     erase() {
       untouchable.clear();
+      lastSeen.clear();
+      justRead.clear();
       return AsyncStorage.clear();
     },
   };
 }
 
 async function loadCache<State extends object>(slice: StoredSlice<State>): Promise<State | undefined> {
-  const state = await readStored((await chunkedStorage.getItem(slice.key)) ?? '', slice);
-  return typeof state === 'string' ? undefined : state;
+  const { state, fault } = await readStored(await chunkedStorage.getItem(slice.key), slice);
+  return fault ? undefined : state;
 }

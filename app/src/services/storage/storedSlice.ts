@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { createMigrate, type MigrationManifest, persistReducer } from 'redux-persist';
+import { createMigrate, type MigrationManifest, type PersistedState, persistReducer } from 'redux-persist';
 import { z } from 'zod';
 
 export interface StoredSlice<State> {
@@ -14,24 +14,45 @@ const envelopeSchema = z.looseObject({ _persist: z.object({ version: z.int(), re
 
 const versionOf = (migrations: MigrationManifest = {}): number => Math.max(1, ...Object.keys(migrations).map(Number));
 
-/** Brings stored text up to the current format, or says why it cannot. */
+const initialStateOf = <State>({ reducer }: StoredSlice<State>): State => reducer(undefined, { type: '' });
+
+/** Leaves out each bad record of a list, and puts any other bad field back to its first value. */
+function salvage<State extends object>(stored: object, faults: z.core.$ZodIssue[], slice: StoredSlice<State>): State {
+  const places = new Set(
+    faults.map(({ path: [field, index] }) => [field, typeof index === 'number' ? index : ''].join()),
+  );
+  const sound = Object.entries(stored)
+    .filter(([field]) => !places.has(`${field},`))
+    .map(([field, value]) => [
+      field,
+      Array.isArray(value) ? value.filter((_, index) => !places.has(`${field},${index}`)) : value,
+    ]);
+  return slice.schema.parse({ ...initialStateOf(slice), ...Object.fromEntries(sound) });
+}
+
+/** Brings stored text up to the current format, with as much of it as can be read. */
 export async function readStored<State extends object>(
-  text: string,
-  { schema, migrations = {} }: StoredSlice<State>,
-): Promise<State | 'damaged' | 'newer'> {
+  text: string | null,
+  slice: StoredSlice<State>,
+): Promise<{ state: State; fault?: 'damaged' | 'newer' }> {
+  const { schema, migrations = {} } = slice;
+  const empty = initialStateOf(slice);
+  if (text === null) return { state: empty };
   try {
     const stored = envelopeSchema.parse(JSON.parse(text));
     const version = versionOf(migrations);
-    if (stored._persist.version > version) return 'newer';
-    return schema.parse(await createMigrate(migrations)(stored, version));
+    if (stored._persist.version > version) return { state: empty, fault: 'newer' };
+    const migrated = (await createMigrate(migrations)(stored, version)) ?? {};
+    const { data, error } = schema.safeParse(migrated);
+    return error ? { state: salvage(migrated, error.issues, slice), fault: 'damaged' } : { state: data };
   } catch {
-    return 'damaged';
+    return { state: empty, fault: 'damaged' };
   }
 }
 
 interface Shelf<State> {
   load: () => Promise<State | undefined>;
-  save: (text: string) => Promise<void>;
+  save: (state: State & PersistedState) => Promise<void>;
 }
 
 export function persistOn<State>(
@@ -47,7 +68,7 @@ export function persistOn<State>(
     deserialize: false,
     storage: {
       getItem: load,
-      setItem: (_key: string, state: State) => save(JSON.stringify(state)),
+      setItem: (_key: string, state: State & PersistedState) => save(state),
       removeItem: () => Promise.reject(new Error('Dispatch localDataCleared to erase stored state.')),
     },
   };

@@ -1,0 +1,2 @@
+/** Only a browser runs the app twice on one storage. */
+export function followOtherTabs(): void {}
