@@ -51,7 +51,9 @@ export class AlternativeFinder {
       if (routes >= round.routes) return;
       const limit = best.cost + round.extraCost * scale;
       tree.widen(limit, this.follows);
-      for (const { path, cost } of this.plateaus.find(limit, PLATEAU_SHARE * (1 - round.mostShared) * scale)) {
+      const shortestDetour = (1 - round.mostShared) * scale;
+      const wanted = { limit, shortest: PLATEAU_SHARE * shortestDetour, shortestDetour };
+      for (const { path, cost } of this.plateaus.find(best, wanted)) {
         const shares = this.taken.slice(0, routes).map((segments) => this.sharedPart(path, segments));
         if (Math.max(...shares) > round.mostShared || cost < PLATEAU_SHARE * (1 - shares[0]) * scale) continue;
         if (faults(path) <= unavoidableFaults && accept(path)) this.take(path, routes++);

@@ -3,7 +3,6 @@ import { Approach } from './approach';
 import { arcBetween, type Arcs } from './arcs';
 import { queueFor } from './costSpreader';
 import { LowerBound, type Target } from './lowerBound';
-import { Marks } from './marks';
 import { driveS, type Ends, type Goal, type Origin, type Path, type RoutingMap, withoutSlivers } from './path';
 import { Shortcuts } from './shortcuts';
 import { CLOSED, weighted, type Weights } from './weights';
@@ -11,8 +10,7 @@ import type { ZoneTables } from './zoneTables';
 
 /** A* from the origins. Its arrays are made once and serve every search, one at a time. */
 export class SearchTree {
-  readonly reached: Marks;
-  /** By reached state: the cost of getting to its start. */
+  /** By state: the cost of getting to its start, or infinity until it is reached. */
   readonly cost: Float64Array;
   /** By reached state: the state before it, or `~i` when it comes straight after origin `i`. */
   readonly parent: Int32Array;
@@ -23,6 +21,7 @@ export class SearchTree {
   /** By reached state: the lower bound on the rest of the way. */
   private readonly toGo: Float64Array;
   private readonly queue: FlatQueue;
+  private readonly reached: number[] = [];
   private origins: readonly Origin[] = [];
   private weights: Weights = new Float64Array();
   private bound: LowerBound | null = null;
@@ -33,9 +32,8 @@ export class SearchTree {
     private readonly tables: ZoneTables,
   ) {
     const { edge, onward } = map.routing.graph;
-    this.reached = new Marks(edge.length);
     this.approach = new Approach(map.routing);
-    this.cost = new Float64Array(edge.length);
+    this.cost = new Float64Array(edge.length).fill(Infinity);
     this.toGo = new Float64Array(edge.length);
     this.parent = new Int32Array(edge.length);
     this.shortcuts = new Shortcuts(map.routing);
@@ -46,7 +44,7 @@ export class SearchTree {
   search({ origins, goals }: Ends, weights: Weights): Path | null {
     this.weights = weights;
     this.best = null;
-    this.reached.clear();
+    for (const state of this.reached.splice(0)) this.cost[state] = Infinity;
     this.queue.clear();
     const isOpen = (state: number): boolean => this.weightOf(state) !== CLOSED;
     this.origins = origins.filter(({ states }) => states.every(isOpen));
@@ -135,23 +133,24 @@ export class SearchTree {
   }
 
   private branch({ start, other, cost: arcCost }: Arcs, state: number, costSoFar: number, parent: number): void {
-    const { reached, cost, toGo, bound } = this;
-    if (bound === null) return;
+    const { cost } = this;
     const weight = this.weightOf(state);
-    for (let arc = start[state]; arc < start[state + 1]; arc++) {
+    for (let arc = start[state], end = start[state + 1]; arc < end; arc++) {
       const next = other[arc];
-      const known = reached.has(next);
       // Most arcs fail on their own cost, before the weight beyond them is read.
-      if (known && costSoFar + arcCost[arc] * weight >= cost[next]) continue;
+      if (costSoFar + arcCost[arc] * weight >= cost[next]) continue;
       const total = costSoFar + weighted(arcCost[arc], weight, this.weightOf(next));
-      if (total >= (known ? cost[next] : Infinity) || !this.approach.allows(state, next)) continue;
-      if (!known) {
-        reached.add(next);
-        toGo[next] = bound.from(next);
-      }
-      cost[next] = total;
-      this.parent[next] = parent;
-      this.queue.push(next, total + toGo[next]);
+      if (total < cost[next] && this.approach.allows(state, next)) this.reach(next, total, parent);
     }
+  }
+
+  private reach(state: number, cost: number, parent: number): void {
+    if (this.cost[state] === Infinity) {
+      this.reached.push(state);
+      this.toGo[state] = this.bound?.from(state) ?? 0;
+    }
+    this.cost[state] = cost;
+    this.parent[state] = parent;
+    this.queue.push(state, cost + this.toGo[state]);
   }
 }

@@ -51,7 +51,7 @@ export class Shortcuts {
   }
 
   private hasOneWeight(cell: number): boolean {
-    const [first, ...others] = this.index.cellFactSets[cell];
-    return others.every((set) => this.weights[set] === this.weights[first]);
+    const sets = this.index.cellFactSets[cell];
+    return sets.every((set) => this.weights[set] === this.weights[sets[0]]);
   }
 }

@@ -52,11 +52,11 @@ export function moveBy(from: LatLng, heading: number, metres: number): LatLng {
 
 export function boundsOf(vertices: Iterable<Vertex>): Bounds {
   const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  for (const [lat, lng] of vertices) {
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.east = Math.max(bounds.east, lng);
+  for (const vertex of vertices) {
+    bounds.south = Math.min(bounds.south, vertex[0]);
+    bounds.north = Math.max(bounds.north, vertex[0]);
+    bounds.west = Math.min(bounds.west, vertex[1]);
+    bounds.east = Math.max(bounds.east, vertex[1]);
   }
   return bounds;
 }

@@ -4,16 +4,25 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 const OFFSET_MS = 8 * HOUR_MS;
 
-const wallClock = (atMs: number): string => new Date(atMs + OFFSET_MS).toISOString();
+// These run dozens of times for each route, and `toISOString` is slow.
+const wallClock = (atMs: number): Date => new Date(atMs + OFFSET_MS);
+const digits = (value: number, count = 2): string => String(value).padStart(count, '0');
 
 /** `2027-01-06` */
-export const beijingDate = (atMs: number): string => wallClock(atMs).slice(0, 10);
+export function beijingDate(atMs: number): string {
+  const wall = wallClock(atMs);
+  return `${digits(wall.getUTCFullYear(), 4)}-${digits(wall.getUTCMonth() + 1)}-${digits(wall.getUTCDate())}`;
+}
 
 /** `07:30` */
-export const beijingClock = (atMs: number): string => wallClock(atMs).slice(11, 16);
+export function beijingClock(atMs: number): string {
+  const wall = wallClock(atMs);
+  return `${digits(wall.getUTCHours())}:${digits(wall.getUTCMinutes())}`;
+}
 
 /** `2027-01-06T07:30:00+08:00` */
-export const beijingIso = (atMs: number): string => `${wallClock(atMs).slice(0, 19)}+08:00`;
+export const beijingIso = (atMs: number): string =>
+  `${beijingDate(atMs)}T${beijingClock(atMs)}:${digits(wallClock(atMs).getUTCSeconds())}+08:00`;
 
 /** The midnight in Beijing at or before an instant. */
 export const startOfDay = (atMs: number): number => Math.floor((atMs + OFFSET_MS) / DAY_MS) * DAY_MS - OFFSET_MS;
