@@ -1,5 +1,5 @@
 import type { Period } from '@bjnav/core/rules';
-import { CLOSED, MOST_ROUTES } from '../routing';
+import { CLOSED } from '../routing';
 import { bestFirst, type Candidate, judgeCourse } from './candidate';
 import { barriersInForce } from './closeSearchJudge';
 import type { Journey } from './journey';
@@ -38,6 +38,6 @@ export function chooseRoutes(journey: Journey, occasion: Occasion, best: Candida
   });
   const offered = chosen.sort(bestFirst).filter(({ standing }) => standing === chosen[0].standing);
   const direct = directInstead(journey, occasion, offered[0]);
-  if (!direct || offered.some(({ durationS }) => durationS <= direct.durationS)) return offered;
-  return [...offered.slice(0, MOST_ROUTES - 1), direct].sort(bestFirst);
+  // Nobody wants a second long way round that is restricted too.
+  return direct ? [offered[0], direct].sort(bestFirst) : offered;
 }

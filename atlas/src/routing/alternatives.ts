@@ -6,7 +6,7 @@ import { countHops, countReturns } from './pathFaults';
 import { PlateauFinder } from './plateaus';
 import type { SearchTree } from './searchTree';
 
-export const MOST_ROUTES = 3;
+const MOST_ROUTES = 3;
 
 /** The search widens round by round, each run only while fewer than `routes` are found. */
 const ROUNDS = [

@@ -1,4 +1,3 @@
-export { MOST_ROUTES } from './alternatives';
 export { measurePath, type Path } from './path';
 export { covering, eastM, northM } from './plane';
 export { RouteError } from './routeError';
