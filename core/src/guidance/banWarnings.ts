@@ -1,4 +1,5 @@
 import type { Encounter } from '../rules';
+import { MINUTE_MS } from '../time';
 import type { Course } from './course';
 import { MANDARIN } from './mandarin';
 import { encounterId, isCertainBan } from './outlook';
@@ -7,6 +8,7 @@ import type { Guidance, Warning } from './state';
 const ZONE_NOTICE_M = 1200;
 const ZONE_PRESSING_M = 500;
 const TOO_NEAR_M = 30;
+const CLOSING_NOTICE_MS = 10 * MINUTE_MS;
 
 /** What the driver must know of the whole route: on setting out, after a reroute, and when it changes on the way. */
 export function verdictWarnings({ route: { doubts } }: Course, { outlook }: Guidance): Warning[] {
@@ -32,13 +34,16 @@ export function verdictWarnings({ route: { doubts } }: Course, { outlook }: Guid
 
 const placeOf = ({ stretch }: Encounter): string => `${stretch.zoneId}:${Math.round(stretch.fromM)}`;
 
-function withinZone({ route }: Course, { traveledM, atMs }: Guidance, ban: Encounter): Warning {
+function withinZone({ route }: Course, { traveledM, atMs }: Guidance, ban: Encounter): Warning[] {
   const { closure, stretch, period } = ban;
   if (atMs < period.fromMs) {
-    return { id: `closes:${placeOf(ban)}`, weight: 'vital', words: () => MANDARIN.zoneCloses(closure, period.fromMs) };
+    const words = (): string => MANDARIN.zoneCloses(closure, period.fromMs);
+    return period.fromMs - atMs <= CLOSING_NOTICE_MS ? [{ id: `closes:${placeOf(ban)}`, weight: 'vital', words }] : [];
   }
   const exitInM = stretch.toM < route.distanceM - TOO_NEAR_M ? stretch.toM - traveledM : null;
-  return { id: `inside:${placeOf(ban)}`, weight: 'vital', words: () => MANDARIN.insideZone(closure, exitInM) };
+  // Of a ban that covers the whole trip, the verdict has said all there is to say.
+  if (exitInM === null && stretch.fromM === 0 && period.fromMs <= Date.parse(route.departAt)) return [];
+  return [{ id: `inside:${placeOf(ban)}`, weight: 'vital', words: () => MANDARIN.insideZone(closure, exitInM) }];
 }
 
 function beforeZone({ traveledM, outlook }: Guidance, encounter: Encounter): Warning {
@@ -69,7 +74,7 @@ export function zoneWarnings(course: Course, state: Guidance): Warning[] {
     .sort((a, b) => a.stretch.fromM - b.stretch.fromM)
     .filter(({ closure, stretch }, _, all) => all.find((other) => other.closure === closure)?.stretch === stretch);
   return [
-    ...within.filter(isCertainBan).map((ban) => withinZone(course, state, ban)),
+    ...within.filter(isCertainBan).flatMap((ban) => withinZone(course, state, ban)),
     ...coming.map((encounter) => beforeZone(state, encounter)),
   ];
 }

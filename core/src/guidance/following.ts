@@ -33,11 +33,19 @@ function isOnAnotherPass(matches: readonly Match[], match: Match | null, { fix }
   return matches.some(({ gapM, skew }) => gapM <= nearerM && Math.min(skew, 180 - skew) <= ALONG_SKEW);
 }
 
+/** With no reported heading, a car that creeps round a hairpin seems at first to be backing down the way it came. */
+function placeOnRoute(matches: readonly Match[], motion: Motion, state: Guidance, movedM: number): Match | null {
+  const match = reachableMatch(matches, motion, state.anchorM, movedM);
+  if (!match || match.skew < REVERSED_SKEW || motion.fix.heading !== null) return match;
+  const onward = matches.filter(({ alongM, skew }) => alongM > state.confirmedM && skew <= 180 - REVERSED_SKEW);
+  return reachableMatch(onward, motion, state.confirmedM, Math.max(0, state.confirmedM - match.alongM)) ?? match;
+}
+
 export function follow(course: Course, state: Guidance, motion: Motion): GuidanceStep {
   const { atMs } = motion.fix;
   const matches = matchesNear(course, motion);
   const adriftM = state.adriftM + motion.movedM;
-  const match = reachableMatch(matches, motion, state.anchorM, adriftM);
+  const match = placeOnRoute(matches, motion, state, adriftM);
   const reversed = match !== null && match.skew >= REVERSED_SKEW;
   const road = match && match.alongM >= state.vouchedToM ? roadBeside(course, match, motion.fix) : null;
   const confirmedM = match && !reversed ? progressTo(state.confirmedM, match, motion) : state.confirmedM;

@@ -55,7 +55,7 @@ export function approach(course: Course, state: Guidance, motion: Motion): Guida
 
   const closestM = Math.min(state.closestM, awayM);
   const step = rejoin(course, { ...state, closestM }, motion);
-  const leaving = closestM <= OWN_START_M && awayM >= closestM + LEAVING_M;
+  const leaving = (state.replanned || closestM <= OWN_START_M) && awayM >= closestM + LEAVING_M;
   if (!leaving || step.state.phase !== 'approaching' || step.state.since.rejoining !== undefined) return step;
   return { state: { ...step.state, phase: 'offRoute' }, events: [{ type: 'offRoute', cause: 'away' }] };
 }

@@ -5,6 +5,7 @@ import type { Closure } from '../rules';
 import { beijingClock } from '../time';
 
 const MS_PER_CHARACTER = 220;
+const POINT_KINDS = { camera: '摄像头', restriction: '限行点', notice: '交通提示' };
 
 /** About how long a system voice takes to say it. */
 export const speakingMs = (text: string): number => text.length * MS_PER_CHARACTER;
@@ -35,7 +36,7 @@ export const MANDARIN = {
   unknown: '无法确定沿途是否限行，请留意标志',
 
   goToStart: (metres: number) => `请先前往路线起点，距离约${spokenDistance(metres)}`,
-  carryOn: (road: string | null, metres: number) => `沿${road ?? '当前道路'}行驶${spokenDistance(metres)}`,
+  carryOn: (road: string | null, metres: number) => `${road ? `沿${road}` : '继续'}行驶${spokenDistance(metres)}`,
   inDistance: (metres: number, action: string) => `${spokenDistance(metres)}后${action}`,
   chain: (next: readonly Maneuver[]) =>
     next.map(({ spokenShort }, i) => `，${i ? '再' : '然后'}${spokenShort}`).join(''),
@@ -51,7 +52,7 @@ export const MANDARIN = {
     `注意，前方${zoneName.zh}${spokenClock(opensMs)}才解除限行，请勿提前驶入`,
   zoneCloses: ({ zoneName }: Closure, closesMs: number) => `注意，${zoneName.zh}${spokenClock(closesMs)}起对本车限行`,
   insideZone: ({ zoneName }: Closure, exitInM: number | null) =>
-    `本车正在${zoneName.zh}的限行区域${exitInM === null ? '' : `，沿路线行驶${spokenDistance(exitInM)}可驶出`}`,
+    `当前位于${zoneName.zh}，本车限行${exitInM === null ? '' : `，沿路线行驶${spokenDistance(exitInM)}可驶出`}`,
   point: ({ kind, title }: RestrictionPoint, metres: number) =>
-    `前方${spokenDistance(metres)}${{ camera: '有摄像头', restriction: '有限行点', notice: '有交通提示' }[kind]}，${title}`,
+    `前方${spokenDistance(metres)}有${title.includes(POINT_KINDS[kind]) ? '' : `${POINT_KINDS[kind]}，`}${title}`,
 };

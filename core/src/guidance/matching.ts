@@ -7,6 +7,8 @@ import type { Motion } from './track';
 export const OFF_ROUTE_M = 50;
 export const REVERSED_SKEW = 145;
 
+/** The 50 m allow for this much error. Under a flyover a fix can be far worse, and says so. */
+const ALLOWED_ERROR_M = 20;
 const WINDOW_M = 40;
 const WINDOW_ACCURACIES = 3;
 const BEND_ALLOWANCE = 1.5;
@@ -21,9 +23,9 @@ export interface Match extends Projection {
   skew: number;
 }
 
-/** The nearest place on each step that passes within `OFF_ROUTE_M` of the car, or within the fix's own error. */
+/** The nearest place on each step that passes within `OFF_ROUTE_M` of where the car may be. */
 export function matchesNear({ line, grid }: Course, { fix, heading }: Motion): Match[] {
-  const reachM = Math.max(OFF_ROUTE_M, accuracyOf(fix));
+  const reachM = OFF_ROUTE_M + Math.max(0, accuracyOf(fix) - ALLOWED_ERROR_M);
   const matches: Match[] = [];
   for (const step of stepsNear(grid, fix)) {
     const middleM = (line.alongM[step] + line.alongM[step + 1]) / 2;

@@ -36,6 +36,7 @@ export function startGuidance(
     anchorM: 0,
     adriftM: 0,
     closestM: Infinity,
+    replanned: track.motion !== null,
     vouchedToM: roadVouchedFor ? VOUCHED_M : 0,
     since: {},
     outlook: plannedOutlook(course),

@@ -60,6 +60,8 @@ export interface Guidance {
   adriftM: number;
   /** The nearest that the car has come to the start while approaching. */
   closestM: number;
+  /** The route was planned from the car during the trip, so its start was not the driver's choice. */
+  replanned: boolean;
   /** Up to here the driver's word, not GPS, says whether the car is on the 主路 or the 辅路. */
   vouchedToM: number;
   /** When each sign that still holds was first seen. */

@@ -1,8 +1,8 @@
 import { type LatLng, type MeasuredLine, positionAt } from '../geo';
 
-// Cells are about 110 m each way, so the nine round a point hold every step within 80 m of it.
-const CELL_LAT = 0.001;
-const CELL_LNG = 0.0013;
+// Cells are about 140 m each way, so the nine round a point hold every step within 110 m of it.
+const CELL_LAT = 0.00125;
+const CELL_LNG = 0.00165;
 const SAMPLE_M = 50;
 const ROW = 2 ** 19;
 const NEIGHBOURS = [-ROW, 0, ROW].flatMap((row) => [row - 1, row, row + 1]);

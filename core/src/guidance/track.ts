@@ -18,6 +18,8 @@ export interface Motion {
   /** Where the speed by positions was last measured from, and what it came to. */
   mark: Fix;
   measuredSpeed: number;
+  /** Where the heading by positions is measured from. A creeping car takes long to get far enough from it. */
+  headingMark: Fix;
 }
 
 export interface Track {
@@ -38,6 +40,10 @@ const BASELINE_MS = 4000;
 const SILENCE_MS = 3000;
 const MOST_DOUBTED = 2;
 
+/** Whether the next fix is overdue. */
+export const isSilence = ({ fix, intervalMs }: Motion, atMs: number): boolean =>
+  atMs - fix.atMs > SILENCE_MS + intervalMs;
+
 function canFollow(from: Fix, to: Fix, knownSpeed: number): boolean {
   const speed = Math.max(knownSpeed, from.speed ?? 0, to.speed ?? 0) + SPEED_SLACK;
   const slackM = JUMP_SLACK_M + Math.min(accuracyOf(from), accuracyOf(to));
@@ -49,11 +55,13 @@ function believe(last: Motion | null, fix: Fix, witness?: Fix): Track {
   const mark = witness ?? last?.mark ?? fix;
   const baselineM = distanceM(mark, fix);
   const baselineMs = fix.atMs - mark.atMs;
-  const farEnough = baselineM >= Math.max(BASELINE_M, accuracyOf(fix));
-  const measurable = farEnough || baselineMs >= BASELINE_MS;
+  const enoughM = Math.max(BASELINE_M, accuracyOf(fix));
+  const headingMark = witness ?? last?.headingMark ?? fix;
+  const farEnough = distanceM(headingMark, fix) >= enoughM;
+  const measurable = baselineM >= enoughM || baselineMs >= BASELINE_MS;
   const measuredSpeed = measurable ? (1000 * baselineM) / baselineMs : (last?.measuredSpeed ?? 0);
   const speed = fix.speed ?? measuredSpeed;
-  const heading = speed < HEADING_SPEED ? null : (fix.heading ?? (farEnough ? bearing(mark, fix) : null));
+  const heading = speed < HEADING_SPEED ? null : (fix.heading ?? (farEnough ? bearing(headingMark, fix) : null));
   const motion = {
     fix,
     speed,
@@ -64,6 +72,7 @@ function believe(last: Motion | null, fix: Fix, witness?: Fix): Track {
     intervalMs: fix.atMs - (witness ?? last?.fix ?? fix).atMs,
     mark: measurable ? fix : mark,
     measuredSpeed,
+    headingMark: farEnough ? fix : headingMark,
   };
   return { motion, doubted: [] };
 }
@@ -75,7 +84,7 @@ function believe(last: Motion | null, fix: Fix, witness?: Fix): Track {
 export function observe({ motion, doubted }: Track, fix: Fix): Track {
   if (!motion) return believe(null, fix);
   const knownSpeed = Math.max(motion.speed, motion.measuredSpeed);
-  const silence = (doubted.at(0) ?? fix).atMs - motion.fix.atMs > SILENCE_MS + motion.intervalMs;
+  const silence = isSilence(motion, (doubted.at(0) ?? fix).atMs);
   if (!silence && canFollow(motion.fix, fix, knownSpeed)) return believe(motion, fix);
   const witness = doubted.at(-1);
   if (witness && (doubted.length >= MOST_DOUBTED || (silence && canFollow(witness, fix, fix.speed ?? TOP_SPEED)))) {

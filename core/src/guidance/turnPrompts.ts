@@ -15,6 +15,10 @@ const CHAIN_M = 150;
 const CLUSTER_M = 40;
 /** A slow or standing car may be up to this speed by the end of a sentence. */
 const BRISK_SPEED = 10;
+/** Two prompts for one turn with less silence than this between them are one too many. */
+const BREATH_MS = 3000;
+/** At the maneuver, a longer sentence would still be going on after it. */
+const LAST_WORDS_MS = 3000;
 
 export interface TurnCue {
   maneuver: number;
@@ -59,7 +63,7 @@ function promptFor(
     MANDARIN.carryOn(index === 1 ? maneuvers[0].road : null, aheadM),
     MANDARIN.inDistance(Math.min(aheadM, FAR_M), spoken),
     MANDARIN.inDistance(Math.min(aheadM, NEAR_M), action),
-    chain.length > 0 ? spokenShort : spoken,
+    chain.length > 0 || (known && speakingMs(spoken) > LAST_WORDS_MS) ? spokenShort : spoken,
   ];
   return {
     type: 'prompt',
@@ -93,14 +97,15 @@ export function turnCue(course: Course, { traveledM, track, voice }: Guidance): 
   };
 
   const stageSaid = voice.maneuver === maneuver ? voice.stage : -1;
-  if (stage <= stageSaid) return cue;
+  // An estimate that ran a little past a turn is taken back, and the turn is not called twice.
+  if (stage <= stageSaid || (stage === NOW && maneuver < voice.maneuver)) return cue;
   const prompt = promptFor(maneuvers, maneuver, stage, aheadM, stageSaid >= FAR);
   const news = stageSaid >= FAR || prompt.maneuvers.some((index) => index > voice.mentioned);
-  const fits = cue.roomMs >= speakingMs(prompt.text);
+  const spareMs = cue.roomMs - speakingMs(prompt.text);
   const worthSaying = [
     voice.opening !== null || aheadM >= LONG_LEG_M,
-    voice.opening !== null || fits,
-    aheadM >= NEAR_M || (news && (fits || stage === lastStage)),
+    voice.opening !== null || spareMs >= (aheadM >= FAR_M - NEAR_M ? 0 : BREATH_MS),
+    aheadM >= NEAR_M || (news && (spareMs >= 0 || stage === lastStage)),
     news || aheadM >= speed,
   ];
   return worthSaying[stage] ? { ...cue, prompt } : cue;

@@ -48,6 +48,13 @@ describe('progress', () => {
     expect([trip.of('offRoute').length, trip.of('arrived').length]).toEqual([0, 1]);
   });
 
+  it.each([2, 4, 5])('moves on between fixes %i seconds apart, misses no prompt and calls the signal good', (everyS) => {
+    const fixes = drive(CITY, { speed: 22, parkedS: 15 }).filter((_, second) => second % everyS === 0);
+    const trip = run(drawnRoute(CITY), fixes);
+    expect(trip.viewAt(23)).toMatchObject({ signal: 'good', traveledM: expect.closeTo(23 * 22) });
+    expect(trip.said('右转')).toHaveLength(3);
+  });
+
   it('ignores a repeated fix and one from the past', () => {
     const fixes = drive(CITY).slice(0, 50);
     expect(run(drawnRoute(CITY), [...fixes, fixes[49], fixes[10]]).of('progress')).toHaveLength(50);
@@ -118,6 +125,11 @@ describe('leaving the route', () => {
     expect(run(drawnRoute(CITY), shifted(60, 30, 34)).of('offRoute')).toEqual([]);
   });
 
+  it('is not reported for drift that the fixes’ own error explains, as under a flyover', () => {
+    const vague = (metres: number) => shifted(metres, 30, 60).map((fix) => ({ ...fix, accuracyM: 50 }));
+    expect([75, 100].map((metres) => run(drawnRoute(CITY), vague(metres)).of('offRoute').length)).toEqual([0, 1]);
+  });
+
   it('takes the marker off the line before it is reported', () => {
     const { car } = run(drawnRoute(CITY), shifted(35, 30, 80)).viewAt(40);
     expect(distanceM(car!, at(-35, 400))).toBeLessThan(1);
@@ -173,6 +185,16 @@ describe('a route that meets itself', () => {
     );
   });
 
+  it('is followed round a hairpin in a jam, with no reported heading', () => {
+    fc.assert(
+      fc.property(between(4, 20), fc.nat(), (apartM, seed) => {
+        const line = `0,0 0,200 ${-apartM},200 ${-apartM},-100`;
+        const fixes = positionsOnly(withNoise(drive(line, { speed: 2.5 }), 6, seed));
+        expect(run(drawnRoute(line), fixes).of('offRoute')).toEqual([]);
+      }),
+    );
+  });
+
   it.each([
     ['an early U-turn', hairpin(20), '0,0 0,500 -20,500 -20,0', 52],
     ['a left turn in place of the loop', cloverleaf(100), '0,0 0,500 -500,500', 50],
@@ -223,6 +245,15 @@ describe('a start away from the route', () => {
 
   it('asks for one new route when the car leaves by another gate', () => {
     expect(run(drawnRoute(CITY), drive('100,-40 100,-2000')).of('offRoute')).toHaveLength(1);
+  });
+
+  it('gives up a reroute’s start however far it is, as on a road that the map lacks', () => {
+    const course = prepareCourse(drawnRoute(CITY));
+    const [first, ...rest] = drive('3000,0 3400,0');
+    const { track } = guide(course, startGuidance(course, DEPART_MS), { type: 'fix', fix: first }).state;
+    const rerouted = startGuidance(course, DEPART_MS, { opening: 'reroute', track });
+    const { phase } = rest.reduce((state, fix) => guide(course, state, { type: 'fix', fix }).state, rerouted);
+    expect(phase).toBe('offRoute');
   });
 
   it('never gives up a start that was typed far from the car', () => {

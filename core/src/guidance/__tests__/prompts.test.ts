@@ -43,6 +43,19 @@ describe('prompts', () => {
     ]);
   });
 
+  it('leave out an early one that the next would tread on', () => {
+    expect(texts('0,0 0,400 170,400 170,900').filter((text) => text.includes('左转'))).toEqual([
+      '100米后左转，进入2号路',
+      '左转，进入2号路',
+    ]);
+  });
+
+  it('give only the action at the maneuver when its sentence is long', () => {
+    const route = drawnRoute('0,0 0,900 200,1400');
+    Object.assign(route.maneuvers[1], { spoken: '在洋桥靠右驶出南三环西路，进入辅路', spokenShort: '靠右驶出主路' });
+    expect(run(route, drive('0,0 0,900')).said('驶出').at(-1)?.text).toBe('靠右驶出主路');
+  });
+
   it('name every maneuver before it is reached, each stage once', () => {
     fc.assert(
       fc.property(staircase, speeds, fc.nat(), (line, speed, seed) => {

@@ -10,17 +10,17 @@ const straight = drawnRoute(LINE);
 describe('points', () => {
   it('are spoken once when they face the car, and restrictions only when they bind it', () => {
     const points = [
-      routePoint({ kind: 'camera', title: '测速', alongM: 1000, binds: false }),
+      routePoint({ kind: 'camera', title: '测速摄像头', alongM: 1000, binds: false }),
       routePoint({ kind: 'camera', title: '对向', alongM: 2000, facesCar: false }),
       routePoint({ kind: 'restriction', title: '施工禁行', alongM: 3000 }),
       routePoint({ kind: 'restriction', title: '货车禁行', alongM: 4000, binds: false }),
     ];
     const trip = run({ ...straight, points }, drive(LINE));
     expect(trip.said('前方').map(({ text }) => text)).toEqual([
-      '前方300米有摄像头，测速',
+      '前方300米有测速摄像头',
       '前方300米有限行点，施工禁行',
     ]);
-    expect([90, 190].map((second) => trip.viewAt(second).point?.point.title)).toEqual(['测速', undefined]);
+    expect([90, 190].map((second) => trip.viewAt(second).point?.point.title)).toEqual(['测速摄像头', undefined]);
   });
 });
 
@@ -58,6 +58,15 @@ describe('a route that is not clear', () => {
       ),
       { numRuns: 30 },
     );
+  });
+
+  it('names a ban that covers the whole trip only once', () => {
+    expect(run(withBan(straight, { fromM: 0, toM: straight.distanceM }), drive(LINE)).said('限行')).toHaveLength(1);
+  });
+
+  it('reminds the driver ten minutes before the zone that the car is in closes', () => {
+    const route = withBan(drawnRoute('0,0 0,12000'), { fromM: 0, toM: 12_000, fromS: 900 });
+    expect(run(route, drive('0,0 0,12000')).said('10点15分起')).toMatchObject([{ second: 300 }]);
   });
 
   it('leads out of a zone that the car is in', () => {
