@@ -53,8 +53,8 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: NAVY,
       },
-      // Without it, Android 12 and later may put off the 09:00 reminder.
-      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Without exact alarms, Android 12 and later may put off the 09:00 reminder.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.WAKE_LOCK'],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',

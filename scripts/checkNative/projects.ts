@@ -42,6 +42,7 @@ function checkAndroid(project: string): void {
     'MODIFY_AUDIO_SETTINGS',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WAKE_LOCK',
   ]);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert.match(manifest, /android:scheme="bjnav"/);

@@ -1,5 +1,6 @@
 import type { ManeuverType } from '@bjnav/core/api';
 import { requireOptionalNativeModule } from 'expo';
+import { inTurn } from '@/lib/inTurn';
 
 export interface LiveActivityState {
   maneuver: ManeuverType;
@@ -48,14 +49,12 @@ const native = requireOptionalNativeModule<LiveActivity<NativeState>>('TripActiv
 
 const toNative = ({ maneuver, ...texts }: LiveActivityState): NativeState => ({ ...texts, symbol: SYMBOLS[maneuver] });
 
-let previous: Promise<void> = Promise.resolve();
-
 /** Native calls run side by side, so without this an end could overtake its start and leave the activity showing. */
-const inTurn = (call: () => Promise<void> | undefined): Promise<void> => (previous = previous.then(call, call));
+const queue = inTurn(async (call: () => Promise<void> | undefined) => call());
 
 /** The trip on the lock screen and in the dynamic island. It does nothing where they are not supported. */
 export const liveActivity: LiveActivity<LiveActivityState> = {
-  start: (state) => inTurn(() => native?.start(toNative(state))),
-  update: (state) => inTurn(() => native?.update(toNative(state))),
-  end: () => inTurn(() => native?.end()),
+  start: (state) => queue(() => native?.start(toNative(state))),
+  update: (state) => queue(() => native?.update(toNative(state))),
+  end: () => queue(() => native?.end()),
 };

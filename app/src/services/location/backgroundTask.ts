@@ -8,6 +8,7 @@ import {
   stopLocationUpdatesAsync,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { allowTripNotice } from './allowTripNotice';
 import { location } from './location';
 import { positionSource } from './positionSource';
 import { toFix } from './toFix';
@@ -23,14 +24,15 @@ export async function startBackgroundLocation({ title, body }: BackgroundNotice)
   await startLocationUpdatesAsync(TASK, {
     accuracy: Accuracy.BestForNavigation,
     activityType: ActivityType.AutomotiveNavigation,
-    timeInterval: 1000,
+    // Android alone reads this. It needs the task for its service, and takes its fixes from the watcher.
+    timeInterval: 60_000,
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: true },
   });
   // The trip may have ended while the system was starting the task.
-  if (!wanted) await stopBackgroundLocation();
+  await (wanted ? allowTripNotice() : stopBackgroundLocation());
 }
 
 export async function stopBackgroundLocation(): Promise<void> {

@@ -1,4 +1,6 @@
-/** Outside iOS, the speech engine looks after its own audio. */
-export async function takeAudio(): Promise<void> {}
+import { backgroundTrip } from '../backgroundTrip';
 
-export async function releaseAudio(): Promise<void> {}
+/** Quietens music on Android. A browser looks after its own audio. */
+export const takeAudio = async (): Promise<void> => backgroundTrip?.takeAudio();
+
+export const releaseAudio = async (): Promise<void> => backgroundTrip?.releaseAudio();

@@ -2,6 +2,7 @@ import type { Carriageway, Opening } from '@bjnav/core/guidance';
 import { store } from '@/app/store';
 import { type Arrival, tripChanged, tripEnded } from '@/features/trip/tripSlice';
 import { selectLanguage } from '@/i18n';
+import { restartIfVoiceless } from '../backgroundTrip';
 import { reportCrash } from '../crashReports';
 import { liveActivity } from '../liveActivity';
 import { stopBackgroundLocation } from '../location/backgroundTask';
@@ -51,7 +52,7 @@ export const trips = {
 
   /** Clears what a killed run left behind, and gives the trip that it was on. */
   recover(): Promise<TripPlan | null> {
-    Promise.all([stopBackgroundLocation(), liveActivity.end()]).catch(reportCrash);
+    Promise.all([stopBackgroundLocation(), liveActivity.end()]).then(restartIfVoiceless).catch(reportCrash);
     return readSavedTrip();
   },
 };
