@@ -3,7 +3,7 @@ name: 'acceptance 1, 4 and 5: a guest drives muted, and End stops background loc
 ---
 - runFlow: steps/start-trip.yaml
 - tapOn: { id: trip-mute }
-- assertVisible: Turn voice on
+- assertVisible: Unmute
 - takeScreenshot: muted-before
 # Listen: nothing is spoken on this stretch. The panel differs between the two pictures.
 - travel:

@@ -45,7 +45,7 @@ export const lightColors = {
     caveatEdge: '#9C5F10',
     restricted: '#D9453F',
     restrictedEdge: '#A52B26',
-    restrictedGap: '#FCEAEA',
+    restrictedGap: '#99241F',
     closedZone: 'rgba(217, 69, 63, 0.08)',
     uncertainZone: 'rgba(226, 144, 42, 0.1)',
     start: '#0C9468',

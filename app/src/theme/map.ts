@@ -1,11 +1,13 @@
 /** The widths of what is drawn over the map, in points. Dashes are a dash and a gap, in line widths. */
 export const mapStrokes = {
-  chosen: 7,
-  other: 5,
+  chosen: 9,
+  other: 6,
+  direction: 1.8,
+  turn: 7,
   edge: 1.5,
   zone: 1.5,
   avenue: 3,
-  dashes: [1.8, 0.55],
+  dashes: [1.6, 0.8],
   zoneDashes: [4, 3],
 } as const;
 

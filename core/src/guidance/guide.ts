@@ -24,7 +24,10 @@ const progress = (course: Course, { traveledM }: Guidance, estimated: boolean): 
 
 function takeTick(course: Course, state: Guidance): GuidanceStep {
   const estimated = estimate(course, state);
-  return { state: estimated, events: estimated.traveledM === state.traveledM ? [] : [progress(course, estimated, true)] };
+  return {
+    state: estimated,
+    events: estimated.traveledM === state.traveledM ? [] : [progress(course, estimated, true)],
+  };
 }
 
 function takeFix(course: Course, state: Guidance, fix: Fix, phase: keyof typeof LOCATE): GuidanceStep {

@@ -72,7 +72,8 @@ export function speak(course: Course, state: Guidance): GuidanceStep {
     since,
     track: { motion },
   } = state;
-  if (phase === 'following') return speakOnRoute(course, state);
+  // Once the estimate has run out, any distance would be a guess.
+  if (phase === 'following' && state.signal !== 'lost') return speakOnRoute(course, state);
   if (phase === 'arrived') {
     return say(state, { ...remark('arrived', MANDARIN.arrived, course.route.maneuvers.length - 1), urgent: true });
   }

@@ -9,6 +9,7 @@ import { pickAt } from './pick';
 import { poseFor, viewportOf } from './pose';
 import type { SceneViewProps } from './scene';
 import { markersInView, thinMarkers } from './thinMarkers';
+import { useArrows } from './useArrows';
 import type { Size, Viewport } from './viewport';
 
 const WHOLE_CITY: Viewport = { center: CENTRAL_BEIJING, zoom: 10, heading: 0 };
@@ -21,6 +22,7 @@ function SizedScene({ scene, size, onLinePress, ...handlers }: SceneViewProps & 
   const zoomStep = Math.floor(viewport.zoom * 2) / 2;
   const thinned = useMemo(() => thinMarkers(scene.markers, zoomStep), [scene.markers, zoomStep]);
   const markers = useMemo(() => markersInView(thinned, viewport, size), [thinned, viewport, size]);
+  const arrows = useArrows(scene, viewport, size);
 
   function tap(at: LatLng): void {
     const { marker, line } = pickAt({ ...scene, markers }, at, viewport.zoom);
@@ -32,7 +34,7 @@ function SizedScene({ scene, size, onLinePress, ...handlers }: SceneViewProps & 
     <>
       <MapCanvas
         {...handlers}
-        scene={{ ...scene, markers }}
+        scene={{ ...scene, markers, lines: [...scene.lines, ...arrows] }}
         tiles={sources}
         size={size}
         viewport={viewport}

@@ -10,13 +10,29 @@ export interface Stroke {
 
 /** From the bottom up. */
 export const ZONE_TONES: SceneZone['tone'][] = ['uncertain', 'closed'];
-export const LINE_ROLES: SceneLine['role'][] = [...ZONE_TONES, 'other', 'chosen', 'caveat', 'restricted', 'driven'];
+export const LINE_ROLES: SceneLine['role'][] = [
+  ...ZONE_TONES,
+  'other',
+  'chosen',
+  'caveat',
+  'restricted',
+  'direction',
+  'turn',
+  'driven',
+];
 
 /** A route is an edge with a core on it. A restricted one also has dashes, so that it differs by more than colour. */
 export function lineStrokes(role: SceneLine['role'], colors: Colors): Stroke[] {
   if (role === 'closed' || role === 'uncertain')
     return [{ ...zoneLook(role, colors).outline, width: mapStrokes.avenue }];
-  const { map } = colors;
+  const { map, navy } = colors;
+  if (role === 'direction') return [{ color: navy.text, width: mapStrokes.direction }];
+  if (role === 'turn') {
+    return [
+      { color: navy.fill, width: mapStrokes.chosen + mapStrokes.edge },
+      { color: navy.text, width: mapStrokes.turn },
+    ];
+  }
   const width = role === 'other' ? mapStrokes.other : mapStrokes.chosen;
   const edge = { color: map[`${role}Edge`], width: width + 2 * mapStrokes.edge };
   const core = { color: map[role], width };

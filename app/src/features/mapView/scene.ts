@@ -1,10 +1,13 @@
 import type { PointKind } from '@bjnav/core/api';
-import type { Bounds, LatLng, Vertex } from '@bjnav/core/geo';
+import type { Bounds, LatLng, MeasuredLine, Vertex } from '@bjnav/core/geo';
+
+/** The view draws these itself, since their size follows its zoom. */
+type ArrowRole = 'direction' | 'turn';
 
 export interface SceneLine {
   id: string;
   /** `restricted` is red and dashed, and `caveat` amber. A zone's tone marks an avenue, which is no part of a route. */
-  role: 'other' | 'chosen' | 'driven' | 'caveat' | 'restricted' | SceneZone['tone'];
+  role: 'other' | 'chosen' | 'driven' | 'caveat' | 'restricted' | SceneZone['tone'] | ArrowRole;
   vertices: readonly Vertex[];
 }
 
@@ -28,6 +31,18 @@ export interface SceneCar extends LatLng {
   estimated: boolean;
 }
 
+/** The next maneuver, as a place on the route. */
+export interface SceneTurn {
+  line: MeasuredLine;
+  atM: number;
+}
+
+/** A road's name beside a junction. It stays upright, unlike the names in the tiles. */
+export interface SceneSign extends LatLng {
+  text: string;
+  side: 'left' | 'right';
+}
+
 export interface Insets {
   top: number;
   right: number;
@@ -48,6 +63,8 @@ export interface MapScene {
   zones: readonly SceneZone[];
   markers: readonly SceneMarker[];
   car: SceneCar | null;
+  turn?: SceneTurn;
+  sign?: SceneSign;
   camera: SceneCamera;
   /** What the screen's own panels cover. The camera and the map credit keep clear of it. */
   insets: Insets;

@@ -1,12 +1,12 @@
 import type { Carriageway } from '@bjnav/core/guidance';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Icon, RoundButton, Tappable } from '@/components/ui';
+import { Icon, type IconName, Tappable } from '@/components/ui';
 import { VoiceSheet } from '@/features/voice/VoiceSheet';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useVoiceStatus } from '@/hooks/useVoiceStatus';
 import { useStrings } from '@/i18n';
-import { corners, floating, makeStyles, sizes, spacing, strokes } from '@/theme';
+import { corners, floating, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
 import { GlanceText } from './GlanceText';
 import { strings } from './strings';
 import type { Framing } from './tripScene';
@@ -18,7 +18,7 @@ function Speedometer({ speed }: { speed: number }): ReactElement {
   const t = useStrings(strings);
   const styles = useStyles();
   return (
-    <View accessible style={styles.badge}>
+    <View accessible style={[styles.card, styles.speedometer]}>
       <GlanceText variant="heading">{Math.round(speed * KMH_PER_MS)}</GlanceText>
       <GlanceText variant="fine" color="soft" style={styles.unit}>
         {t.speedUnit}
@@ -27,38 +27,52 @@ function Speedometer({ speed }: { speed: number }): ReactElement {
   );
 }
 
-function RoadSwitch({ to, onPress }: { to: Carriageway; onPress: () => void }): ReactElement {
-  const t = useStrings(strings);
+interface ControlProps {
+  icon: IconName;
+  label: string;
+  /** Filled, as the one to press next. */
+  lit?: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+function Control({ icon, label, lit, onPress, testID }: ControlProps): ReactElement {
   const styles = useStyles();
+  const { text, onFill } = useColors();
   return (
-    <Tappable testID="trip-switch-road" onPress={onPress} style={[styles.badge, styles.roadSwitch]}>
-      <Icon name="swap-horizontal" />
-      <GlanceText variant="fine" medium center>
-        {t.onRoad[to]}
+    <Tappable testID={testID} onPress={onPress} style={[styles.control, lit && styles.lit]}>
+      <Icon name={icon} color={lit ? onFill : text} />
+      <GlanceText variant="fine" medium center color={lit ? 'onFill' : 'text'}>
+        {label}
       </GlanceText>
     </Tappable>
   );
 }
 
-function VoiceButtons({ offersChoice }: { offersChoice: boolean }): ReactElement {
+function VoiceControls({ offersChoice }: { offersChoice: boolean }): ReactElement {
   const t = useStrings(strings);
-  const { muted, toggleMuted } = useVoiceStatus();
+  const { muted, toggleMuted, voices, inUse } = useVoiceStatus();
   const [choosing, setChoosing] = useState(false);
+  function toggle(): void {
+    toggleMuted();
+    // With no voice to speak in, the sheet says how to get one.
+    if (voices && !inUse) setChoosing(true);
+  }
   return (
     <>
       {offersChoice && (
-        <RoundButton
+        <Control
           testID="trip-voice"
-          icon="options-outline"
+          icon="chatbubble-ellipses-outline"
           label={t.chooseVoice}
           onPress={() => setChoosing(true)}
         />
       )}
-      <RoundButton
+      <Control
         testID="trip-mute"
-        icon={muted ? 'volume-mute' : 'volume-high'}
+        icon={muted ? 'volume-mute' : 'volume-high-outline'}
         label={muted ? t.unmute : t.mute}
-        onPress={toggleMuted}
+        onPress={toggle}
       />
       <VoiceSheet visible={choosing} onClose={() => setChoosing(false)} />
     </>
@@ -81,25 +95,32 @@ export function TripControls({ trip, framing, onFraming, onReplan }: TripControl
   const recenter = (): void => onFraming({ mode: 'follow' });
   return (
     <View style={styles.row}>
-      <View style={[styles.column, styles.left]}>
+      <View style={styles.left}>
         {!overview && roadBeside && canReplan(trip) && (
-          <RoadSwitch to={roadBeside} onPress={() => onReplan(roadBeside)} />
+          <View style={styles.card}>
+            <Control
+              testID="trip-switch-road"
+              icon="swap-horizontal"
+              label={t.onRoad[roadBeside]}
+              onPress={() => onReplan(roadBeside)}
+            />
+          </View>
         )}
-        {roomy && !overview && car && signal === 'good' && <Speedometer speed={car.speed} />}
+        {roomy && !overview && car && signal === 'good' && !trip.paused && <Speedometer speed={car.speed} />}
       </View>
-      <View style={styles.column}>
-        <VoiceButtons offersChoice={roomy || overview} />
-        <RoundButton
+      <View style={styles.card}>
+        <VoiceControls offersChoice={roomy || overview} />
+        <Control
           testID="trip-overview"
           icon={overview ? 'map' : 'map-outline'}
           label={t.overview}
           onPress={overview ? recenter : () => onFraming({ mode: 'overview', askedAtMs: atMs })}
         />
-        <RoundButton
+        <Control
           testID="trip-recenter"
-          icon="navigate"
+          icon="navigate-outline"
           label={t.recenter}
-          selected={framing.mode !== 'follow'}
+          lit={framing.mode !== 'follow'}
           onPress={recenter}
         />
       </View>
@@ -109,21 +130,37 @@ export function TripControls({ trip, framing, onFraming, onReplan }: TripControl
 
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
-  column: { gap: spacing.sm, pointerEvents: 'box-none' },
-  // The margin clears the map's credit.
-  left: { flex: 1, alignItems: 'flex-start', marginBottom: sizes.target - spacing.sm },
-  badge: {
+  // The margin clears a second line of the map's credit.
+  left: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    marginBottom: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+  card: {
     ...floating,
-    minWidth: sizes.row,
-    minHeight: sizes.row,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: corners.round,
+    overflow: 'hidden',
+    borderRadius: corners.sheet,
     borderWidth: strokes.thin,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  roadSwitch: { maxWidth: 2 * sizes.target, paddingVertical: spacing.sm, borderRadius: corners.sheet },
+  control: {
+    minWidth: sizes.row,
+    maxWidth: 2 * sizes.target,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs + spacing.hair,
+  },
+  lit: { backgroundColor: colors.accentFill },
+  speedometer: {
+    minWidth: sizes.row,
+    minHeight: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.round,
+  },
   unit: { marginTop: -spacing.xs },
 }));

@@ -48,6 +48,6 @@ export function TripNotices({ trip }: { trip: ActiveTrip }): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
-  besideControls: { marginRight: sizes.row },
+  besideControls: { marginRight: sizes.mainAction + spacing.xs },
   lifted: { ...floating, borderRadius: corners.surface },
 });

@@ -22,7 +22,7 @@ export function TripView({ trip, actions }: { trip: ActiveTrip; actions: TripAct
   const [top, measureTop] = useHeight();
   const [bottom, measureBottom] = useHeight();
   const scene = useTripScene(trip, framing);
-  const right = scene.camera.mode === 'fit' ? sizes.target : 0;
+  const right = scene.camera.mode === 'fit' ? sizes.row : 0;
   return (
     <View testID="trip" style={styles.screen}>
       <View style={StyleSheet.absoluteFill}>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    marginBottom: spacing.md,
+    marginBottom: spacing.xl,
     pointerEvents: 'box-none',
   },
   bottom: { position: 'absolute', left: 0, right: 0, bottom: 0 },

@@ -12,8 +12,9 @@ export type Headline = { title: string; text: string } & (
   { maneuver: Maneuver; afterNext: Maneuver | null } | { maneuver: null; icon: IconName | 'busy' }
 );
 
-export function headlineOf({ view, replanning }: ActiveTrip, lang: Language): Headline {
+export function headlineOf({ view, replanning, paused }: ActiveTrip, lang: Language): Headline {
   const t = strings[lang];
+  if (paused) return { maneuver: null, icon: 'pause-circle-outline', title: t.paused, text: t.pausedHint };
   if (!view.car) return { maneuver: null, icon: 'busy', title: t.locating, text: t.locatingHint };
   if (isRerouting(replanning)) {
     return replanning?.failed

@@ -10,7 +10,12 @@ export interface Notice extends Pick<NoteProps, 'tone' | 'icon' | 'title' | 'tex
   id: string;
   /** It would stay for the whole trip, so the driver may put it away. */
   standing?: boolean;
+  /** The car is already under this ban. */
+  entered?: boolean;
 }
+
+/** Until a ban is this near, it takes one line and may be put away. */
+const BAN_NEAR_M = 3000;
 
 function banNotice({ view, replanning }: ActiveTrip, lang: Language): Notice | null {
   const t = strings[lang];
@@ -18,15 +23,23 @@ function banNotice({ view, replanning }: ActiveTrip, lang: Language): Notice | n
   const ban = ahead.find(isCertainBan) ?? ahead.at(0);
   if (!ban) return null;
   const { closure, fromM, toM } = ban;
+  const certain = isCertainBan(ban);
+  const [id, tone] = certain ? (['ban', 'restricted'] as const) : (['possible-ban', 'caution'] as const);
+  const title = certain ? closure.title[lang] : t.mayApply(closure.title[lang]);
+  if (fromM - view.traveledM > BAN_NEAR_M && replanning?.reason !== 'ban') {
+    return {
+      id: `far-${id}-${closure.ruleId}`,
+      tone,
+      title: t.banFar(title, formatDistance(fromM - view.traveledM, lang)),
+      standing: true,
+    };
+  }
   const where =
     fromM > view.traveledM
       ? t.banIn(formatDistance(fromM - view.traveledM, lang), closure.zoneName[lang])
       : t.banHere(formatDistance(toM - view.traveledM, lang));
   const search = replanning?.reason === 'ban' ? [replanning.failed ? t.noLawful : t.seekingLawful] : [];
-  const text = [where, ...search].join('\n');
-  return isCertainBan(ban)
-    ? { id: 'ban', tone: 'restricted', title: closure.title[lang], text }
-    : { id: 'possible-ban', tone: 'caution', title: t.mayApply(closure.title[lang]), text, standing: true };
+  return { id, tone, title, text: [where, ...search].join('\n'), standing: !certain, entered: fromM <= view.traveledM };
 }
 
 function pointNotice({ view: { point, traveledM } }: ActiveTrip, lang: Language): Notice | null {
@@ -56,11 +69,14 @@ function verdictNotice({ route, view, pace }: ActiveTrip, lang: Language): Notic
 export function noticesOf(trip: ActiveTrip, lang: Language): Notice[] {
   const t = strings[lang];
   const { replanning, foregroundOnly } = trip;
+  const ban = isRerouting(replanning) ? null : banNotice(trip, lang);
   const notices: (Notice | null | false)[] = [
-    !isRerouting(replanning) && banNotice(trip, lang),
+    !ban?.entered && ban,
     replanning?.reason === 'driver' && replanning.failed && { id: 'replan', tone: 'caution', text: t.replanFailed },
     signalNotice(trip, lang),
     pointNotice(trip, lang),
+    // It may last for the whole trip, and a small screen has room for one notice.
+    !!ban?.entered && ban,
     foregroundOnly && { id: 'foreground', tone: 'caution', text: t.foregroundOnly, standing: true },
     verdictNotice(trip, lang),
   ];

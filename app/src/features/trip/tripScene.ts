@@ -1,8 +1,19 @@
-import type { Route } from '@bjnav/core/api';
-import { boundsOf, headingAt, interpolate, type MeasuredLine, sliceLine, toLatLng, type Vertex } from '@bjnav/core/geo';
+import type { Maneuver, Route } from '@bjnav/core/api';
+import {
+  bearing,
+  boundsOf,
+  headingAt,
+  interpolate,
+  type MeasuredLine,
+  positionAt,
+  sliceLine,
+  toLatLng,
+  turnAngle,
+  type Vertex,
+} from '@bjnav/core/geo';
 import { type GuidanceView, isCertainBan } from '@bjnav/core/guidance';
 import type { Encounter, Language } from '@bjnav/core/rules';
-import type { SceneCamera, SceneLine, SceneMarker } from '@/features/mapView/scene';
+import type { SceneCamera, SceneLine, SceneMarker, SceneSign } from '@/features/mapView/scene';
 import { pointWords } from '@/features/points/pointWords';
 import { joinedSpans } from '@/features/route/routeScene';
 
@@ -13,6 +24,8 @@ const ZOOM_BY_SPEED = { speeds: [8, 25], zooms: [15.8, 14.8] };
 const JUNCTION_ZOOM = 16.2;
 const ZOOM_IN_FROM_M = 400;
 const ZOOMED_IN_AT_M = 150;
+const TURN_ARM_M = 50;
+const SQUARE_TURN = 80;
 
 /** Further out at speed, and in again for each junction. */
 function followZoom(speed: number, toNextM: number): number {
@@ -34,6 +47,15 @@ export function tripCamera(route: Route, line: MeasuredLine, view: GuidanceView,
   }
   const heading = car?.heading ?? headingAt(line, traveledM);
   return { mode: 'follow', center: toLatLng(here), zoom: followZoom(car?.speed ?? 0, toNextM), heading };
+}
+
+/** The sign stands ahead of the junction: over the road taken when that turns away squarely, and otherwise clear of it. */
+export function roadSign(line: MeasuredLine, { road, lat, lng, distanceFromStartM }: Maneuver): SceneSign | undefined {
+  if (!road) return undefined;
+  const [from, to] = [-TURN_ARM_M, TURN_ARM_M].map((metres) => positionAt(line, distanceFromStartM + metres));
+  const angle = turnAngle(bearing(from, { lat, lng }), bearing({ lat, lng }, to));
+  const [taken, other] = angle > 0 ? (['right', 'left'] as const) : (['left', 'right'] as const);
+  return { lat, lng, text: road, side: Math.abs(angle) >= SQUARE_TURN ? taken : other };
 }
 
 export const restrictedLines = (line: MeasuredLine, restrictions: readonly Encounter[], beyondM: number): SceneLine[] =>

@@ -27,6 +27,8 @@ export interface ActiveTrip {
   pace: number | null;
   /** The system refused to keep location running behind other apps. */
   foregroundOnly: boolean;
+  /** Location has been switched off or refused since the trip began. */
+  paused: boolean;
 }
 
 export interface Arrival {
@@ -52,8 +54,8 @@ const initialState: TripState = {
 export const isRerouting = (replanning: Replanning | null): boolean =>
   replanning?.reason === 'offRoute' || (replanning?.reason === 'driver' && !replanning.failed);
 
-export const canReplan = ({ pace, view, replanning }: ActiveTrip): boolean =>
-  pace === null && view.signal === 'good' && !isRerouting(replanning);
+export const canReplan = ({ pace, view, replanning, paused }: ActiveTrip): boolean =>
+  pace === null && !paused && view.signal === 'good' && !isRerouting(replanning);
 
 const sessionOf = ({ route, view, startedAtMs, replanning }: ActiveTrip): NavSession => ({
   routeId: route.id,

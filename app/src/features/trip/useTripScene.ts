@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { MapScene, SceneLine } from '@/features/mapView/scene';
 import { useClosedZones } from '@/hooks/useClosedZones';
 import { useLanguage } from '@/i18n';
-import { type Framing, restrictedLines, tripCamera, tripMarkers } from './tripScene';
+import { type Framing, restrictedLines, roadSign, tripCamera, tripMarkers } from './tripScene';
 import type { ActiveTrip } from './tripSlice';
 
 const SETTLE_EVERY_M = 100;
@@ -12,7 +12,7 @@ const SETTLE_EVERY_M = 100;
 /** The long lines are cut again only now and then. In between, a short grey one grows over the blue. */
 export function useTripScene({ route, view }: ActiveTrip, framing: Framing): Omit<MapScene, 'insets'> {
   const lang = useLanguage();
-  const { car, signal, restrictions, toStartM } = view;
+  const { car, signal, restrictions, toStartM, next, phase } = view;
   const minuteMs = Math.floor(view.atMs / MINUTE_MS) * MINUTE_MS;
   const closed = useClosedZones(route.schedule.closures, minuteMs, minuteMs);
   // The marker takes a second to glide to each fix, and the grey must not run ahead of it.
@@ -36,12 +36,17 @@ export function useTripScene({ route, view }: ActiveTrip, framing: Framing): Omi
       : [];
   // They are drawn as a restricted stretch is, and would pass for the route.
   const closedAvenues = restricted.length > 0 ? [] : closed.lines;
+  const turnM = phase === 'following' && next.type !== 'arrive' ? next.distanceFromStartM : null;
+  const turn = useMemo(() => (turnM === null ? undefined : { line, atM: turnM }), [line, turnM]);
+  const camera = tripCamera(route, line, view, framing);
 
   return {
     lines: [...closedAvenues, ...toStart, ...halves, ...restricted, justDriven],
     zones: closed.zones,
     markers,
     car: car && { lat: car.lat, lng: car.lng, heading: car.heading, estimated: signal !== 'good' },
-    camera: tripCamera(route, line, view, framing),
+    turn,
+    sign: turn && camera.mode === 'follow' ? roadSign(line, next) : undefined,
+    camera,
   };
 }

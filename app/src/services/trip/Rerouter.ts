@@ -19,7 +19,7 @@ interface Need {
   request: AbortController | null;
 }
 
-/** Keeps at most one request for a new route going. Fixes time the retries, since Android pauses timers. */
+/** Keeps at most one request for a new route going. Fixes time the retries, since each try needs a fresh position. */
 export class Rerouter {
   private need: Need | null = null;
   private nowMs = 0;

@@ -51,6 +51,7 @@ export class TripController {
   private earlierRoutesM = 0;
   private pace = 1;
   private foregroundOnly = false;
+  private paused = false;
   /** A ban has come up on this route, and no other has been planned since. */
   private banUnanswered = false;
   private stopFeed: (() => void) | null = null;
@@ -80,7 +81,7 @@ export class TripController {
     saveTrip(this.plan);
     this.stopFeed = feedFromDevice(this.take, {
       notice: strings[this.ports.language()].backgroundNotice,
-      onAccessLost: () => speech.say(MANDARIN.noLocation, { urgent: true }),
+      onAccess: (granted) => this.setPaused(!granted),
       onBackground: (allowed) => (this.foregroundOnly = !allowed),
     });
     const { fix } = location.status();
@@ -117,6 +118,12 @@ export class TripController {
     this.publish();
     if (phase === 'arrived') this.ports.onArrival(this.summary());
   };
+
+  private setPaused(paused: boolean): void {
+    this.paused = paused;
+    if (paused) speech.say(MANDARIN.noLocation, { urgent: true });
+    this.take([]);
+  }
 
   private act(event: GuidanceEvent): void {
     switch (event.type) {
@@ -165,10 +172,18 @@ export class TripController {
   }
 
   private publish(): void {
-    const { plan, startedAtMs, foregroundOnly } = this;
+    const { plan, startedAtMs, foregroundOnly, paused } = this;
     const view = viewGuidance(this.course, this.guidance);
     const pace = plan.simulated ? this.pace : null;
-    const trip = { route: plan.route, view, startedAtMs, replanning: this.rerouter.status, pace, foregroundOnly };
+    const trip = {
+      route: plan.route,
+      view,
+      startedAtMs,
+      replanning: this.rerouter.status,
+      pace,
+      foregroundOnly,
+      paused,
+    };
     this.ports.onChange(trip);
     this.lockScreen.show(lockScreenState(trip, this.ports.language()), view.toNextM);
   }

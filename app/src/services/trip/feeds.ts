@@ -1,5 +1,7 @@
 // Where a trip's fixes and ticks come from. Each feed runs until the function that it returns is called.
 import { type Course, type GuidanceInput, simulatedFix, TICK_MS } from '@bjnav/core/guidance';
+import { AppState } from 'react-native';
+import { keepTimersRunning } from '../backgroundTrip';
 import { reportCrash } from '../crashReports';
 import { location } from '../location';
 import { startBackgroundLocation, stopBackgroundLocation } from '../location/backgroundTask';
@@ -12,11 +14,11 @@ type Send = (inputs: GuidanceInput[]) => void;
 
 interface DeviceFeedOptions {
   notice: BackgroundNotice;
-  onAccessLost(): void;
+  onAccess(granted: boolean): void;
   onBackground(allowed: boolean): void;
 }
 
-export function feedFromDevice(send: Send, { notice, onAccessLost, onBackground }: DeviceFeedOptions): () => void {
+export function feedFromDevice(send: Send, { notice, onAccess, onBackground }: DeviceFeedOptions): () => void {
   let silentTicks = 0;
   let { access } = location.status();
   const startBackground = (): void =>
@@ -34,18 +36,27 @@ export function feedFromDevice(send: Send, { notice, onAccessLost, onBackground 
   const unsubscribe = location.subscribe(() => {
     const had = access === 'granted';
     ({ access } = location.status());
-    if (had && access !== 'granted') onAccessLost();
-    if (!had && access === 'granted') startBackground();
+    if (had === (access === 'granted')) return;
+    onAccess(!had);
+    if (!had) startBackground();
   });
+  // Android starts its service, and shows a notification that has just been allowed, only for an app in front.
+  const returns = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && access === 'granted' && startBackground(),
+  );
   const timer = setInterval(() => {
-    if (++silentTicks > 1) send([{ type: 'tick', atMs: Date.now() }]);
+    if (++silentTicks > 1 && access === 'granted') send([{ type: 'tick', atMs: Date.now() }]);
     // Android says nothing when location is switched off from the quick settings.
     if (silentTicks % ACCESS_CHECK_TICKS === 0) void location.refresh();
   }, TICK_MS);
+  const letTimersPause = keepTimersRunning();
   startBackground();
 
   return () => {
+    letTimersPause();
     clearInterval(timer);
+    returns.remove();
     unsubscribe();
     stopWatching();
     stopBackgroundLocation().catch(reportCrash);

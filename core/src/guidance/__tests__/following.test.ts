@@ -48,12 +48,15 @@ describe('progress', () => {
     expect([trip.of('offRoute').length, trip.of('arrived').length]).toEqual([0, 1]);
   });
 
-  it.each([2, 4, 5])('moves on between fixes %i seconds apart, misses no prompt and calls the signal good', (everyS) => {
-    const fixes = drive(CITY, { speed: 22, parkedS: 15 }).filter((_, second) => second % everyS === 0);
-    const trip = run(drawnRoute(CITY), fixes);
-    expect(trip.viewAt(23)).toMatchObject({ signal: 'good', traveledM: expect.closeTo(23 * 22) });
-    expect(trip.said('右转')).toHaveLength(3);
-  });
+  it.each([2, 4, 5])(
+    'moves on between fixes %i seconds apart, misses no prompt and calls the signal good',
+    (everyS) => {
+      const fixes = drive(CITY, { speed: 22, parkedS: 15 }).filter((_, second) => second % everyS === 0);
+      const trip = run(drawnRoute(CITY), fixes);
+      expect(trip.viewAt(23)).toMatchObject({ signal: 'good', traveledM: expect.closeTo(23 * 22) });
+      expect(trip.said('右转')).toHaveLength(3);
+    },
+  );
 
   it('ignores a repeated fix and one from the past', () => {
     const fixes = drive(CITY).slice(0, 50);

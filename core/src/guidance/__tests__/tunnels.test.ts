@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { at, drawnRoute, drive } from '../../testing';
+import { at, DEPART_MS, drawnRoute, drive } from '../../testing';
+import { guide, prepareCourse, replayFixes } from '..';
 import { run } from './run';
 
 const LINE = '0,0 0,2000 600,2800 600,4000';
@@ -52,6 +53,13 @@ describe('with no fixes', () => {
     );
     expect(trip.viewAt(60)).toMatchObject({ signal: 'estimated', traveledM: expect.closeTo(600) });
     expect(trip.viewAt(140)).toMatchObject({ signal: 'lost', traveledM: expect.closeTo(650) });
+  });
+
+  it('calls no turn on waking after minutes with no fix and no tick', () => {
+    const course = prepareCourse(drawnRoute(LINE));
+    const { state } = [...replayFixes(course, drive('0,0 0,1800'))].at(-1)!;
+    const { events } = guide(course, state, { type: 'tick', atMs: DEPART_MS + 600_000 });
+    expect(events.map(({ type }) => type)).not.toContain('prompt');
   });
 
   it('never arrives on an estimate', () => {

@@ -16,10 +16,7 @@ describe('points', () => {
       routePoint({ kind: 'restriction', title: '货车禁行', alongM: 4000, binds: false }),
     ];
     const trip = run({ ...straight, points }, drive(LINE));
-    expect(trip.said('前方').map(({ text }) => text)).toEqual([
-      '前方300米有测速摄像头',
-      '前方300米有限行点，施工禁行',
-    ]);
+    expect(trip.said('前方').map(({ text }) => text)).toEqual(['前方300米有测速摄像头', '前方300米有限行点，施工禁行']);
     expect([90, 190].map((second) => trip.viewAt(second).point?.point.title)).toEqual(['测速摄像头', undefined]);
   });
 });

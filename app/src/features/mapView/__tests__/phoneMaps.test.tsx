@@ -103,6 +103,15 @@ describe('MapLibre Native', () => {
     ]);
   });
 
+  test('a new style gets a new map, whose layers are in order', () => {
+    render(<NativeLibreMap {...canvas({})} />);
+    const [first] = views('Map');
+    screen.rerender(<NativeLibreMap {...canvas({})} />);
+    expect(views('Map')[0] === first).toBe(true);
+    screen.rerender(<NativeLibreMap {...canvas({})} tiles={[]} />);
+    expect(views('Map')[0] === first).toBe(false);
+  });
+
   test('following takes as long as the fixes are apart, and only a hand counts as panning', () => {
     render(<NativeLibreMap {...driving(0, 0)} />, withNative);
     fireEvent(views('Map')[0], 'didFinishLoadingStyle');

@@ -1,6 +1,16 @@
-import { boundsOf, CENTRAL_BEIJING, distanceM, type LatLng, moveBy, toLatLng, type Vertex } from '@bjnav/core/geo';
+import {
+  boundsOf,
+  CENTRAL_BEIJING,
+  distanceM,
+  type LatLng,
+  measureLine,
+  moveBy,
+  toLatLng,
+  type Vertex,
+} from '@bjnav/core/geo';
 import { worldX, worldY } from '@bjnav/core/tiles';
 import { lightColors } from '@/theme';
+import { directionMarks, turnArrow } from '../arrows';
 import { OVERLAYS, sameFigures } from '../mapLibre/overlays';
 import { mapNote } from '../mapNote';
 import { pickAt } from '../pick';
@@ -112,6 +122,38 @@ test('a tap takes a marker before a route, and the chosen route where two share 
     { line: 'slow' },
     {},
   ]);
+});
+
+describe('arrows', () => {
+  const marksFrom = (startM: number) => directionMarks([at(startM), at(50_000)].map(vertex), 16, at(2000), 300);
+
+  test('chevrons point along the route, only near the view, and hold still as the driven part is cut away', () => {
+    const marks = marksFrom(0).map(({ vertices }) => vertices.map(toLatLng));
+    expect(marks.length).toBeGreaterThan(8);
+    marks.forEach(([left, tip, right], i) => {
+      expect(tip.lng).toBeGreaterThan(Math.max(left.lng, right.lng));
+      expect(distanceM(tip, at(2000))).toBeLessThan(301);
+      expect(distanceM(tip, toLatLng(marksFrom(130)[i].vertices[1]))).toBeLessThan(0.1);
+    });
+  });
+
+  test('the turn’s arrow runs through the junction at one size on the screen, and is left out from afar', () => {
+    const turn = { line: measureLine([at(0), at(0, 500), at(500, 500)].map(vertex)), atM: 500 };
+    const [near, far] = [16, 14].map((zoom) =>
+      turnArrow(turn, zoom)[0].vertices.map((each) =>
+        onScreen(toLatLng(each), { center: at(0, 500), zoom, heading: 0 }),
+      ),
+    );
+    expect(near).toEqual(far);
+    expect(near).toEqual(
+      expect.arrayContaining([
+        [195, 462],
+        [195, 422],
+        [239, 422],
+      ]),
+    );
+    expect(turnArrow(turn, 11)).toEqual([]);
+  });
 });
 
 describe('as the driven stretch grows', () => {

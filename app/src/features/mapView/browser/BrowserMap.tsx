@@ -10,6 +10,7 @@ import { strings } from '../strings';
 import { isTripEnd } from '../thinMarkers';
 import { useCamera } from '../useCamera';
 import { CarPin, MarkerPin } from './pins';
+import { SignPin } from './SignPin';
 import { useBrowserMap } from './useBrowserMap';
 import { useDrawing } from './useDrawing';
 import { useGestures } from './useGestures';
@@ -43,6 +44,7 @@ function Contents({ map, ...props }: CanvasProps & { map: LibreMap }): ReactElem
           onPress={onMarkerPress && !isTripEnd(marker) ? () => onMarkerPress(marker.id) : undefined}
         />
       ))}
+      {scene.sign && <SignPin map={map} sign={scene.sign} />}
       {scene.car && <CarPin map={map} car={scene.car} />}
     </>
   );

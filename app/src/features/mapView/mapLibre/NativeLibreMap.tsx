@@ -1,10 +1,18 @@
 import type { LatLng } from '@bjnav/core/geo';
-import { Camera, type CameraRef, Images, Map as LibreMap, type ViewState } from '@maplibre/maplibre-react-native';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import {
+  Camera,
+  type CameraRef,
+  Images,
+  Map as LibreMap,
+  Marker,
+  type ViewState,
+} from '@maplibre/maplibre-react-native';
+import { type ReactElement, useRef, useState } from 'react';
 import { useColors } from '@/theme';
 import type { CanvasProps } from '../canvas';
 import { PICTURES } from '../pictures';
 import { type Pose, viewportOf } from '../pose';
+import { RoadSign } from '../RoadSign';
 import { type Motion, useCamera } from '../useCamera';
 import { MAX_ZOOM, MIN_ZOOM, type Viewport } from '../viewport';
 import { CarLayer, MarkerLayer, OverlayLayers } from './layers';
@@ -23,23 +31,11 @@ const toViewport = ({ bounds: [west, south, east, north], zoom, bearing }: ViewS
   heading: bearing,
 });
 
-/** For Android without Google's key or services. */
-export function NativeLibreMap(props: CanvasProps): ReactElement {
-  const { scene, tiles, viewport, onRest, onTap, onLongPress } = props;
-  const colors = useColors();
+function StyledMap({ mapStyle, ...props }: CanvasProps & { mapStyle: string }): ReactElement {
+  const { scene, viewport, onRest, onTap, onLongPress } = props;
   const camera = useRef<CameraRef>(null);
   const [ready, setReady] = useState(false);
   const [{ center, zoom, heading }] = useState(viewport);
-  const style = useMemo(
-    () =>
-      JSON.stringify(
-        baseStyle(
-          tiles.map((source) => ({ ...source, url: asAsset(source.url) })),
-          colors,
-        ),
-      ),
-    [tiles, colors],
-  );
 
   function move(pose: Pose, { durationMs, linear }: Motion): void {
     camera.current?.easeTo({
@@ -57,7 +53,7 @@ export function NativeLibreMap(props: CanvasProps): ReactElement {
 
   return (
     <LibreMap
-      mapStyle={style}
+      mapStyle={mapStyle}
       // A surface view shows through the screens that slide over it.
       androidView="texture"
       attribution={false}
@@ -84,6 +80,19 @@ export function NativeLibreMap(props: CanvasProps): ReactElement {
       ))}
       <MarkerLayer markers={scene.markers} />
       {scene.car && <CarLayer car={scene.car} />}
+      {scene.sign && (
+        <Marker lngLat={[scene.sign.lng, scene.sign.lat]} pointerEvents="none">
+          <RoadSign sign={scene.sign} />
+        </Marker>
+      )}
     </LibreMap>
   );
+}
+
+/** For Android without Google's key or services. */
+export function NativeLibreMap(props: CanvasProps): ReactElement {
+  const tiles = props.tiles.map((source) => ({ ...source, url: asAsset(source.url) }));
+  const mapStyle = JSON.stringify(baseStyle(tiles, useColors()));
+  // Given a new style, as at dusk, the library adds our layers back in any order, and blue could cover red.
+  return <StyledMap key={mapStyle} {...props} mapStyle={mapStyle} />;
 }

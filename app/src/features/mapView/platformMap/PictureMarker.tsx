@@ -16,7 +16,7 @@ interface PictureMarkerProps {
   onPress?: () => void;
 }
 
-const MIDDLE = { x: 0.5, y: 0.5 };
+export const MIDDLE = { x: 0.5, y: 0.5 };
 
 export function PictureMarker({ at, picture, level, label, turn = 0, onPress }: PictureMarkerProps): ReactElement {
   const [loaded, setLoaded] = useState<PictureName>();

@@ -1,19 +1,20 @@
 import { TILE_PIXELS } from '@bjnav/core/tiles';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { UrlTile } from 'react-native-maps';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { spacing } from '@/theme';
 import type { CanvasProps } from '../canvas';
 import { carPicture, markerPicture } from '../pictures';
 import { type Pose, viewportOf } from '../pose';
+import { RoadSign } from '../RoadSign';
 import type { SceneCamera, SceneCar } from '../scene';
 import { CAR_IMPORTANCE, importanceOf } from '../thinMarkers';
 import { type Motion, useCamera } from '../useCamera';
 import { useGlidingCar } from '../useGlidingCar';
-import { fromCamera, fromCoordinate, toCamera } from './camera';
+import { fromCamera, fromCoordinate, toCamera, toCoordinate } from './camera';
 import { createCameraDriver } from './createCameraDriver';
 import { Drawing } from './Drawing';
-import { PictureMarker } from './PictureMarker';
+import { MIDDLE, PictureMarker } from './PictureMarker';
 import { zoomLimits } from './provider';
 
 function Car({ car, camera, mapHeading }: { car: SceneCar; camera: SceneCamera; mapHeading: number }): ReactElement {
@@ -101,6 +102,11 @@ export function PlatformMap(props: CanvasProps): ReactElement {
           onPress={() => onTap(marker)}
         />
       ))}
+      {scene.sign && (
+        <Marker key={scene.sign.text + scene.sign.side} coordinate={toCoordinate(scene.sign)} anchor={MIDDLE}>
+          <RoadSign sign={scene.sign} />
+        </Marker>
+      )}
       {scene.car && <Car car={scene.car} camera={scene.camera} mapHeading={viewport.heading} />}
     </MapView>
   );

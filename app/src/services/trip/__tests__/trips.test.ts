@@ -138,6 +138,16 @@ describe('stopping', () => {
   });
 });
 
+it('asks again for background location that was refused, when the app is next in front', async () => {
+  expoLocation.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('not in front'));
+  await start();
+  await driveThrough(STRAY.slice(0, 2));
+  expect(store.getState().trip.active?.foregroundOnly).toBe(true);
+  appState.moveTo('active');
+  await driveThrough(STRAY.slice(2, 4));
+  expect([store.getState().trip.active?.foregroundOnly, locationDevice.task]).toEqual([false, 'trip-location']);
+});
+
 describe('after the app was killed', () => {
   it('clears the leftovers and gives back the trip', async () => {
     await start();

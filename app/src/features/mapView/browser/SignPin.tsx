@@ -1,0 +1,22 @@
+import { type Map as LibreMap, Marker } from 'maplibre-gl';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { RoadSign } from '../RoadSign';
+import type { SceneSign } from '../scene';
+
+export function SignPin({ map, sign }: { map: LibreMap; sign: SceneSign }): ReactElement {
+  const content = useRef<HTMLDivElement>(null);
+  const { lat, lng } = sign;
+  useEffect(() => {
+    const element = content.current ?? undefined;
+    const pin = new Marker({ element, subpixelPositioning: true }).setLngLat({ lat, lng }).addTo(map);
+    return () => void pin.remove();
+  }, [map, lat, lng]);
+  // MapLibre moves the inner element into its own tree. The outer one is for React to remove.
+  return (
+    <div hidden>
+      <div ref={content} aria-hidden style={{ pointerEvents: 'none' }}>
+        <RoadSign sign={sign} />
+      </div>
+    </div>
+  );
+}
