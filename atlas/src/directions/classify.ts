@@ -4,6 +4,7 @@ import type { Cue } from './cue';
 import type { Drive, Step } from './drive';
 import { CONNECTOR_M, type Leg } from './legs';
 import { isFastRoad, isLink, isOneWay, isSideRoad, ringBit } from './roadKinds';
+import { bearsRingName } from './roadNames';
 import { angleOf, sideOf, SLIGHT, turnType } from './turns';
 
 /** A 主路 and its 辅路 are often mapped under one name. Of two such carriageways, the 主路 is on the left. */
@@ -26,7 +27,11 @@ export function wayOf(drive: Drive, leg: Leg): Cue['way'] {
   if (isSideRoad(roads, to)) return 'side';
   if (step.kind !== 'fork') return undefined;
   if (isFastRoad(roads, to) && !isFastRoad(roads, from)) return 'main';
-  if (crossesToOwnCarriageway(drive, leg, landing)) return step.branch === 'left' ? 'main' : 'side';
+  if (crossesToOwnCarriageway(drive, leg, landing)) {
+    if (step.branch !== 'left') return 'side';
+    // A ring's 主路 is a fast road, and this is not one.
+    if (!bearsRingName(roads, to)) return 'main';
+  }
   if (begins(RoadFlag.tunnel)) return 'tunnel';
   return begins(RoadFlag.bridge) ? 'bridge' : undefined;
 }
@@ -34,6 +39,9 @@ export function wayOf(drive: Drive, leg: Leg): Cue['way'] {
 function isExit(drive: Drive, step: Step): boolean {
   const { roads, edges } = drive;
   const [from, to] = [edges[step.first - 1], edges[step.first]];
+  if (ringBit(roads, from) & ringBit(roads, to)) return false;
+  // A ring has no street corners, however squarely its ramp is drawn.
+  if (ringBit(roads, from) && isLink(roads, to)) return true;
   if (step.kind === 'turn' && Math.abs(angleOf(drive, step)) > SLIGHT) return false;
   return ringBit(roads, from) !== 0 || (isFastRoad(roads, from) && !isFastRoad(roads, to));
 }

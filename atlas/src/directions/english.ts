@@ -32,7 +32,8 @@ const MOVES: Record<ManeuverType, string> = {
   arrive: 'Arrive',
 };
 
-export const withArticle = (name: string): string => (/\d\w\w Ring/i.test(name) ? `the ${name}` : name);
+export const withArticle = (name: string): string =>
+  /\d\w\w Ring|service road$|Expressway$/i.test(name) ? `the ${name}` : name;
 
 function move({ type, exitRef, exitName, exitNumber }: Cue): string {
   if (type === 'roundabout' && exitNumber) return `At the roundabout, take the ${ordinal(exitNumber)} exit`;

@@ -25,5 +25,6 @@ export const everydayRoadName = (name: string): string =>
     .replace(/^北京[-—–－](.+?)(?=高速|公路)/, (ends, far: string) =>
       FAR_ENDS.has(far) ? `京${FAR_ENDS.get(far)}` : ends,
     )
+    .replace(/^大庆[-—–－]广州/, '大广')
     .replace('高速公路', '高速')
     .replace('快速道路', '快速路');

@@ -2,7 +2,17 @@ import { isDrivable, reverseOf, type RoadGraph, startNode } from '../pack';
 import type { Drive, Step } from './drive';
 import { angleBetween } from './headings';
 import { mightBeTaken, type WayOut } from './mightBeTaken';
-import { isDriveway, isFastRoad, isLink, isOneWay, isRoundabout, isSameRoad, ringBit } from './roadKinds';
+import {
+  isDriveway,
+  isFastRoad,
+  isLink,
+  isNamedFastRoad,
+  isOneWay,
+  isRoundabout,
+  isSameRoad,
+  ringBit,
+} from './roadKinds';
+import { bearsRingName } from './roadNames';
 import { sideOfAngle, SLIGHT, SQUARE, STRAIGHT } from './turns';
 
 type Choice = Pick<Step, 'kind' | 'branch'>;
@@ -47,15 +57,18 @@ function choiceAt(roads: RoadGraph, from: number, to: number): Choice | null {
 
   const { leaving, leavingStart } = roads;
   const node = startNode(roads, to);
-  if (leavingStart[node + 1] - leavingStart[node] === 2 || ringBit(roads, from) & ringBit(roads, to)) return null;
+  if (leavingStart[node + 1] - leavingStart[node] === 2) return null;
+  const staysOnRing = ringBit(roads, from) & ringBit(roads, to);
 
   const others: WayOut[] = [];
   for (let i = leavingStart[node]; i < leavingStart[node + 1]; i++) {
     const edge = leaving[i];
     if (edge === to || edge === reverseOf(from) || !isDrivable(roads, edge)) continue;
     if (isDriveway(roads, edge) && !isDriveway(roads, to) && !isDriveway(roads, from)) continue;
+    if (staysOnRing && (!isNamedFastRoad(roads, edge) || bearsRingName(roads, edge))) continue;
     others.push({ edge, angle: angleBetween(roads, from, edge) });
   }
+  if (staysOnRing && others.length === 0) return null;
   const taken = { edge: to, angle: angleBetween(roads, from, to) };
   return (Math.abs(taken.angle) <= SLIGHT ? choiceAhead : choiceAside)(roads, from, taken, others);
 }

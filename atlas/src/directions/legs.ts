@@ -1,11 +1,13 @@
 import type { Bilingual } from '@bjnav/core/rules';
 import type { Drive, Step } from './drive';
+import { angleBetween } from './headings';
 import { lookAhead, lookBack, throughRoadName } from './lookAround';
 import { isFastRoad, isLink, isSideRoad } from './roadKinds';
+import { STRAIGHT } from './turns';
 
 // A link up to this long is a gap between carriageways. A longer one is a ramp, and is called one.
 export const CONNECTOR_M = 150;
-const CONNECTOR_TO_SIDE_ROAD_M = 300;
+const BETWEEN_CARRIAGEWAYS_M = 300;
 export const NAME_WITHIN_M = 300;
 /** An expressway may run this far with no name, or only its bridges' names. */
 export const EXPRESSWAY_NAME_WITHIN_M = 6000;
@@ -22,11 +24,17 @@ export interface Leg {
   onto: Bilingual | null;
 }
 
-function landingOf({ roads, edges, alongM }: Drive, { last }: Step, until: number): number | null {
+function landingOf({ roads, edges, alongM }: Drive, { first, last, branch }: Step, until: number): number | null {
   let landing = last;
   while (landing < until && isLink(roads, edges[landing])) landing++;
   if (landing === until) return null;
-  const longestM = isSideRoad(roads, edges[landing]) ? CONNECTOR_TO_SIDE_ROAD_M : CONNECTOR_M;
+  const [from, to] = [edges[first - 1], edges[landing]];
+  const joinsRoadAlongside =
+    branch === 'left' &&
+    !isLink(roads, from) &&
+    isFastRoad(roads, to) &&
+    Math.abs(angleBetween(roads, from, to)) <= STRAIGHT;
+  const longestM = isSideRoad(roads, to) || joinsRoadAlongside ? BETWEEN_CARRIAGEWAYS_M : CONNECTOR_M;
   return alongM[landing] - alongM[last] <= longestM ? landing : null;
 }
 

@@ -8,6 +8,7 @@ import { bridgeName, roadName, signedPlaces, textOf } from './roadNames';
 type Reader = (drive: Drive, i: number) => Bilingual | null;
 
 const SAME_NAME_WITHIN_M = 3000;
+const ONWARDS_THEN_BACK = [1, -1];
 
 /** The first thing read from edge `from` on, within a distance and before edge `until`. */
 export function lookAhead(
@@ -33,12 +34,14 @@ export function lookBack(drive: Drive, read: Reader, from: number, withinM: numb
   return null;
 }
 
-/** A ramp or a roundabout is not where anyone is going. A piece with only a number takes the name that follows. */
+/** A ramp or a roundabout is not where anyone is going. A piece with only a number takes its neighbours' name. */
 export const throughRoadName: Reader = ({ roads, edges, alongM }, i) => {
   if (isLink(roads, edges[i]) || isRoundabout(roads, edges[i])) return null;
-  for (let ahead = i; ahead < edges.length && isSameRoad(roads, edges[i], edges[ahead]); ahead++) {
-    if (alongM[ahead] - alongM[i] > SAME_NAME_WITHIN_M) break;
-    if (!isUnnamed(roads, edges[ahead])) return roadName(roads, edges[ahead]);
+  for (const stride of ONWARDS_THEN_BACK) {
+    for (let j = i; j >= 0 && j < edges.length && isSameRoad(roads, edges[i], edges[j]); j += stride) {
+      if (Math.abs(alongM[j] - alongM[i]) > SAME_NAME_WITHIN_M) break;
+      if (!isUnnamed(roads, edges[j])) return roadName(roads, edges[j]);
+    }
   }
   return roadName(roads, edges[i]);
 };

@@ -1,6 +1,6 @@
 import { clamp } from '@bjnav/core/geo';
 import { endNode, type RoadGraph, segmentOf } from '../pack';
-import { isFastRoad, isLink, isOneWay, isSameRoad, isSideRoad, isUnnamed } from './roadKinds';
+import { isFastRoad, isLink, isNamedFastRoad, isOneWay, isSameRoad, isSideRoad } from './roadKinds';
 import { SLIGHT, STRAIGHT } from './turns';
 
 /** An edge out of a junction, and the turn into it. */
@@ -25,7 +25,7 @@ function likeness(roads: RoadGraph, from: number, edge: number): number {
 
 /** When `taken` is plainly the same road going on: how much straighter than `other` it must still be. */
 function leeway(roads: RoadGraph, from: number, taken: WayOut, other: WayOut): number {
-  const expresswaysPart = isFastRoad(roads, from) && isFastRoad(roads, other.edge) && !isUnnamed(roads, other.edge);
+  const expresswaysPart = isFastRoad(roads, from) && isNamedFastRoad(roads, other.edge);
   if (expresswaysPart) return STRAIGHT;
   // Exits leave on the right, so a carriageway on the left looks like the way on.
   const looksLikeMainRoad =

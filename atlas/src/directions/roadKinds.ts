@@ -32,6 +32,10 @@ export function isSameRoad(roads: RoadGraph, a: number, b: number): boolean {
   return share(roads.name, a, b) || share(roads.ref, a, b);
 }
 
+/** A through route that a driver could mistake for the way on. An exit that is tagged as one has no name. */
+export const isNamedFastRoad = (roads: RoadGraph, edge: number): boolean =>
+  isFastRoad(roads, edge) && !isUnnamed(roads, edge);
+
 /** A bridge's name is not the road's. */
 export const isUnnamed = ({ name, bridgeName }: RoadGraph, edge: number): boolean =>
   name[segmentOf(edge)] === 0 || name[segmentOf(edge)] === bridgeName[segmentOf(edge)];

@@ -6,6 +6,7 @@ import { everydayRoadName } from './everydayRoadName';
 import { isSideRoad, isUnnamed, ringBit } from './roadKinds';
 
 const RING_NAMES = new Map(RINGS.map((ring) => [factBits([`ring${ring}.on`]), ringName(ring)]));
+export const NAMES_A_RING = /[二三四五六]环/;
 // Mappers' notes that stand where a name should: 入口, 南二环匝道, 12.
 const NOT_A_NAME = /^(?:[出入]口|[主辅]路|\d*)$|匝道$|掉头/;
 
@@ -32,6 +33,10 @@ export function bridgeName(roads: RoadGraph, edge: number): Bilingual | null {
 
 export const ringNameOf = (roads: RoadGraph, edge: number): Bilingual | undefined =>
   RING_NAMES.get(ringBit(roads, edge));
+
+/** So do many of a ring's ramps and 辅路. */
+export const bearsRingName = (roads: RoadGraph, edge: number): boolean =>
+  NAMES_A_RING.test(textOf(roads, roads.name[segmentOf(edge)]));
 
 /** What a driver calls the road. A piece that carries only a bridge's name has none of its own. */
 export function roadName(roads: RoadGraph, edge: number): Bilingual | null {

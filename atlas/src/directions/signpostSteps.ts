@@ -54,8 +54,13 @@ function signpost(drive: Drive, { step, since, until, behind }: Leg, leading: Le
   };
 }
 
+const withBridgeNamedOnce = (cue: Cue, i: number, cues: readonly Cue[]): Cue =>
+  cue.bridge && cue.bridge.zh === cues[i - 1]?.bridge?.zh ? { ...cue, bridge: null } : cue;
+
 /** Finds what to call each step, where it is and where it leads. */
 export const signpostSteps = (drive: Drive, steps: readonly Step[]): Cue[] =>
-  legsOf(drive, steps).map((leg, i, legs) =>
-    signpost(drive, leg, leg.step.kind === 'roundabout' && leg.step.exitNumber ? legs[i + 1] : leg),
-  );
+  legsOf(drive, steps)
+    .map((leg, i, legs) =>
+      signpost(drive, leg, leg.step.kind === 'roundabout' && leg.step.exitNumber ? legs[i + 1] : leg),
+    )
+    .map(withBridgeNamedOnce);

@@ -17,7 +17,13 @@ const isTranslation = (words: string[]): boolean => words.some((word) => /\p{Ll}
 const ENGLISH_RING = /^(?:(north|south|east|west) )?([2-6])(?:nd|rd|th) ring(?: road)?$/i;
 const COMPASS: Tags = { north: '北', south: '南', east: '东', west: '西' };
 
-function chineseRingName(english: string): string | undefined {
+const ENGLISH_RADIAL = /^Jing(cheng|ha|hu|jin|kai|ping|xin|zang) Expressway$/;
+const RADIALS: Tags = { cheng: '承', ha: '哈', hu: '沪', jin: '津', kai: '开', ping: '平', xin: '新', zang: '藏' };
+
+/** For the rings and expressways, long pieces of which are named in English only. */
+function chineseNameOf(english: string): string | undefined {
+  const radial = ENGLISH_RADIAL.exec(english);
+  if (radial) return `京${RADIALS[radial[1]]}高速`;
   const match = ENGLISH_RING.exec(english);
   return match ? `${COMPASS[match[1]?.toLowerCase()] ?? ''}${ringName(Number(match[2]) as Ring).zh}` : undefined;
 }
@@ -45,7 +51,7 @@ export function cleanNames(tags: Tags): Names {
     (text) => text?.split(';').map(splitLanguages) ?? [],
   );
   const latin = parts.map((part) => part.latin).filter(Boolean);
-  const chinese = parts.find((part) => part.chinese)?.chinese ?? latin.map(chineseRingName).find(Boolean);
+  const chinese = parts.find((part) => part.chinese)?.chinese ?? latin.map(chineseNameOf).find(Boolean);
   const nameEn = taggedEn || (latin[0] ?? '');
   return { name: chinese ?? latin[0] ?? nameEn, nameEn };
 }

@@ -1,6 +1,6 @@
 import { boundsOf, type Vertex } from '@bjnav/core/geo';
 import { type MapFeature, type RoadGraph, StringTableBuilder, type Tags } from '../pack';
-import type { Basemap, Shape } from './basemap';
+import type { Basemap, Name, Shape } from './basemap';
 import { featureNames, featureShapes } from './featureFigures';
 import { areaKind, boundaryKind, labelKind, lineKind } from './featureKinds';
 import { packFigures } from './figures';
@@ -17,6 +17,8 @@ const LEGIBLE = /^(?=.*\p{Script=Han})[\u4e00-\u9fff -~·（）—]{2,16}$|^[GS]
 export const isBasemapFeature = (tags: Tags): boolean =>
   (areaKind(tags) ?? lineKind(tags) ?? boundaryKind(tags) ?? labelKind(tags)) !== undefined;
 
+const rankOf = ({ kind }: Name): number => LABEL_KINDS.indexOf(kind);
+
 function* verticesOf(shapes: Shape[]): Generator<Vertex> {
   for (const { parts } of shapes) yield* parts[0];
 }
@@ -27,8 +29,7 @@ export function buildBasemap(features: readonly MapFeature[], roads: RoadGraph):
   const shapes = [...scenery, ...network];
   const names = [...features.flatMap(featureNames), ...roadNames(roads)]
     .filter(({ text }) => LEGIBLE.test(text))
-    .map((name) => ({ rank: LABEL_KINDS.indexOf(name.kind), ...name }))
-    .sort((a, b) => a.rank - b.rank || a.minZoom - b.minZoom);
+    .sort((a, b) => rankOf(a) - rankOf(b) || a.minZoom - b.minZoom);
   const strings = new StringTableBuilder();
   return {
     bounds: boundsOf(verticesOf([...network, ...scenery.filter(({ kind }) => kind === 'municipality')])),
@@ -40,7 +41,7 @@ export function buildBasemap(features: readonly MapFeature[], roads: RoadGraph):
     },
     names: {
       ...packFigures(names),
-      kind: Uint8Array.from(names, ({ rank }) => rank),
+      kind: Uint8Array.from(names, rankOf),
       text: Uint32Array.from(names, ({ text }) => strings.add(text)),
       strings: strings.finish(),
     },

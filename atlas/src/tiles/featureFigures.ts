@@ -9,8 +9,8 @@ import { shortPieces } from './shortPieces';
 import type { ShapeKind } from './shapeStyles';
 
 const SMALLEST_DRAWN_POINTS = 3;
-const SMALLEST_NAMED_POINTS = 40;
-const SLEEPERS: Match<ShapeKind> = { kind: 'sleepers', minZoom: 14 };
+const SMALLEST_NAMED_POINTS = 28;
+const SLEEPERS: Match<ShapeKind> = { kind: 'sleepers', minZoom: 16 };
 
 /** In square degrees, and negative for an anticlockwise loop. */
 function signedArea(loop: Vertex[]): number {

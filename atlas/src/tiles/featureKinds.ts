@@ -48,7 +48,7 @@ const plainLabelKind = matcher<LabelKind>([
   ['place=village', 'village', 14],
   ['place=hamlet|neighbourhood', 'village', 15],
   ['aeroway=aerodrome', 'airport', 12],
-  ['aeroway=terminal', 'airport', 14],
+  ['aeroway=terminal', 'airport', 13],
   ['railway=station', 'railStation', 14],
   ['waterway=river|canal', 'river', 14],
   ['natural=water', 'lake', 16],
@@ -62,7 +62,8 @@ const plainLabelKind = matcher<LabelKind>([
   ['place=square', 'landmark', 15],
   ['tourism=museum', 'landmark', 15],
   ['tourism=attraction', 'landmark', 16],
-  ['landuse=residential|commercial|retail', 'address', 16],
+  ['landuse=commercial|retail', 'address', 15],
+  ['landuse=residential', 'address', 16],
   ['amenity=fuel|school', 'address', 16],
   ['tourism=hotel', 'address', 17],
   ['office=government|diplomatic', 'address', 17],
@@ -79,7 +80,8 @@ export const isUnseen = ({ name = '', tunnel = 'no' }: Tags): boolean => tunnel 
 export function labelKind(tags: Tags): Match<LabelKind> | undefined {
   if (!tags.name || isUnseen(tags)) return undefined;
   const match = plainLabelKind(tags);
-  if (match?.kind === 'landmark' && tags.wikipedia) return { ...match, minZoom: 14 };
+  if (match?.kind === 'landmark' && (tags.wikidata || tags.wikipedia)) return { ...match, minZoom: match.minZoom - 2 };
+  if (match?.kind === 'landmark' && tags['name:en']) return { ...match, minZoom: match.minZoom - 1 };
   if (match?.kind === 'district' && /^北京市?$/.test(tags.name)) return { kind: 'city', minZoom: 7, maxZoom: 10 };
   if (match?.kind === 'airport' && tags.name.endsWith('国际机场')) return { kind: 'airport', minZoom: 10 };
   if (isSubwayStation(tags)) return { kind: 'subway', minZoom: 14 };

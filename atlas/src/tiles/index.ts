@@ -2,4 +2,4 @@
 export * from './bundlePlans';
 
 /** Part of every tile's address, which caches keep for good. Raise it whenever tiles come out differently. */
-export const TILE_STYLE_VERSION = 1;
+export const TILE_STYLE_VERSION = 2;

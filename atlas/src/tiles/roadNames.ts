@@ -2,7 +2,9 @@ import { boundsOf, distanceM, toLatLng, type Vertex } from '@bjnav/core/geo';
 import { ringName } from '@bjnav/core/phrases';
 import { RINGS } from '@bjnav/core/rules';
 import { MAX_TILE_ZOOM } from '@bjnav/core/tiles';
-import { readString, RoadFlag, type RoadGraph } from '../pack';
+import { isSideRoad } from '../directions/roadKinds';
+import { bridgeName, roadName } from '../directions/roadNames';
+import { readString, RoadClass, RoadFlag, type RoadGraph } from '../pack';
 import type { Name } from './basemap';
 import { type JoinedRoad, joinRoads } from './joinRoads';
 import { lookOf, ringOf } from './roadLooks';
@@ -15,14 +17,9 @@ const isRamp = (roads: RoadGraph, segment: number): boolean => (roads.flags[segm
 const isHighway = (roads: RoadGraph, segment: number): boolean =>
   !isRamp(roads, segment) && lookOf(roads, segment).name[0] === 'highway';
 
-/** A highway's bridge is named in a tag of its own, or in place of the road. Returns the string id, or 0. */
-function bridgeNameOf(roads: RoadGraph, segment: number): number {
-  if (!isHighway(roads, segment)) return 0;
-  return (
-    roads.bridgeName[segment] ||
-    (readString(roads.strings, roads.name[segment]).endsWith('桥') ? roads.name[segment] : 0)
-  );
-}
+/** The string id of a highway's bridge, or 0. */
+const bridgeNameOf = (roads: RoadGraph, segment: number): number =>
+  roads.bridgeName[segment] && isHighway(roads, segment) ? roads.bridgeName[segment] : 0;
 
 const longestFirst = (roads: RoadGraph, keyOf: (segment: number) => number): JoinedRoad[] =>
   joinRoads(roads, keyOf).sort((a, b) => b.lengthM - a.lengthM);
@@ -35,12 +32,15 @@ const rings = (roads: RoadGraph): Name[] =>
 
 const streets = (roads: RoadGraph): Name[] =>
   longestFirst(roads, (segment) =>
-    isRamp(roads, segment) || bridgeNameOf(roads, segment) === roads.name[segment] ? 0 : roads.name[segment],
+    isRamp(roads, segment) || bridgeNameOf(roads, segment) === roads.name[segment] || !roads.name[segment]
+      ? 0
+      : 2 * roads.name[segment] + Number(isSideRoad(roads, 2 * segment)),
   ).map(({ segment, line }) => {
     const [kind, minZoom] = lookOf(roads, segment).name;
     return {
       kind,
-      text: readString(roads.strings, roads.name[segment]),
+      // The map calls a road what the voice does.
+      text: (roadName(roads, 2 * segment) ?? bridgeName(roads, 2 * segment))?.zh ?? '',
       minZoom,
       maxZoom: MAX_TILE_ZOOM,
       parts: [line],
@@ -51,8 +51,9 @@ const routeNumbers = (roads: RoadGraph): Name[] =>
   longestFirst(roads, (segment) => (isHighway(roads, segment) && ringOf(roads, segment) < 0 ? roads.ref[segment] : 0))
     .filter(({ lengthM }) => lengthM > SHORTEST_NUMBERED_M)
     .map(({ segment, line }) => {
-      const [text] = readString(roads.strings, roads.ref[segment]).split(';');
-      return { kind: 'routeNumber', text, minZoom: 11, maxZoom: 14, parts: [line] };
+      const text = readString(roads.strings, roads.ref[segment]);
+      const minZoom = roads.roadClass[segment] === RoadClass.motorway ? 11 : 13;
+      return { kind: 'routeNumber', text, minZoom, maxZoom: 14, parts: [line] };
     });
 
 /** Drivers in Beijing find their way by these. Each is named once, in the middle of all its decks. */

@@ -35,6 +35,30 @@ describe('a 主路 beside its 辅路', () => {
     ]);
   });
 
+  test('a long slip road still leads onto the 主路', () => {
+    const map = asciiMap(drawing, {
+      cellM: 40,
+      ways: { abcde: oneWay('莲石东路', 'trunk'), fghij: oneWay(), ...gaps },
+    });
+    expect(directions(map, 'ghcd').maneuvers[1].instruction).toBe('靠左行驶，进入莲石东路主路');
+  });
+
+  test("a street that only bears a ring's name is not its 主路", () => {
+    const map = asciiMap(drawing, {
+      cellM: 15,
+      ways: { abcde: oneWay('西四环中路'), fghij: oneWay('西四环中路'), ...gaps },
+    });
+    expect(directions(map, 'ghcd').maneuvers[1].instruction).toBe('靠左行驶，继续沿西四环中路行驶');
+  });
+
+  test("a ring's ramp that is drawn square is an exit, not a street corner", () => {
+    const map = asciiMap(drawing, {
+      ways: { abcde: oneWay('南二环', 'trunk'), di: LINK },
+      facts: { abcde: ['ring2.on'] },
+    });
+    expect(said(map, 'abcdi')).toEqual(['exit-right | 靠右驶出南二环 | Take the exit on the right']);
+  });
+
   test('they are told apart when mapped under one name', () => {
     const avenue = asciiMap(drawing, {
       cellM: 15,
@@ -114,6 +138,11 @@ describe('an interchange', () => {
     );
   });
 
+  test('a bridge is named at its first maneuver only', () => {
+    const { maneuvers } = directions(interchange({ ways: { bd: { ...LINK, name: '上清桥' } } }), 'abdfhi');
+    expect(maneuvers[2].instruction).toBe('靠右行驶，往五环方向');
+  });
+
   test('from a street, the same link is a ramp', () => {
     const map = interchange({ ways: { ab: oneWay('林萃路'), bc: oneWay('林萃路') } });
     expect(said(map, 'abdfhi')[0]).toBe(
@@ -137,23 +166,38 @@ describe('an interchange', () => {
 });
 
 describe('a road that parts', () => {
-  const parting = (ways: AsciiMapOptions['ways']) =>
+  const parting = (ways: AsciiMapOptions['ways'], facts?: AsciiMapOptions['facts']) =>
     asciiMap(
       `
                    l
-      a-----b------m
-                   r
+      a-----b------m------n
+                   r      o
       `,
-      { ways },
+      { ways, facts },
     );
   const MAIN = oneWay('京承高速', 'motorway');
 
   test('where two expressways part, both ways are told', () => {
     const map = parting({ abl: MAIN, br: oneWay('机场北线高速', 'motorway') });
     expect(said(map, 'abl')).toEqual([
-      'keep-left | 靠左行驶，继续沿京承高速行驶 | Keep left to stay on Jingcheng Expressway',
+      'keep-left | 靠左行驶，继续沿京承高速行驶 | Keep left to stay on the Jingcheng Expressway',
     ]);
     expect(directions(map, 'abr').maneuvers[1].instruction).toBe('靠右行驶，进入机场北线高速');
+  });
+
+  test('where a ring bends away from an expressway that runs straight on, staying on it is told', () => {
+    const map = parting({ abl: oneWay('西二环', 'trunk'), bm: oneWay('菜户营南路', 'trunk') }, { abl: ['ring2.on'] });
+    expect(directions(map, 'abl').maneuvers[1].instruction).toBe('靠左行驶，继续沿西二环行驶');
+  });
+
+  test('a piece with only a number is left by the name that it had before', () => {
+    const map = parting({
+      ab: { ...MAIN, ref: 'S11' },
+      bm: { ...MAIN, name: undefined, ref: 'S11' },
+      mn: MAIN,
+      mo: LINK,
+    });
+    expect(directions(map, 'abmo').maneuvers[1].instruction).toBe('靠右驶出京承高速');
   });
 
   test.each([

@@ -123,6 +123,7 @@ test.each<[Tags, string, string]>([
   [{ name: '云景东路 (yúnjǐng dōng lù)', 'name:en': 'Yunjing East Road' }, '云景东路', 'Yunjing East Road'],
   [{ name: 'Laiguangying Bridge;North 5th Ring road' }, '北五环', 'Laiguangying Bridge'],
   [{ name: 'Xiaoyun Road', 'name:zh': '霄云路' }, '霄云路', 'Xiaoyun Road'],
+  [{ name: 'Jingkai Expressway' }, '京开高速', 'Jingkai Expressway'],
   [{ name: '南 小 街' }, '南小街', ''],
   [{ name: '望京 SOHO' }, '望京 SOHO', ''],
   [{ name: '同仁医院(东区)' }, '同仁医院(东区)', ''],

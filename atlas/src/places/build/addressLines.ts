@@ -2,6 +2,7 @@ import { distanceM } from '@bjnav/core/geo';
 import { ordinal, ringName } from '@bjnav/core/phrases';
 import { type Bilingual, factBits, type Language, RINGS } from '@bjnav/core/rules';
 import { withArticle } from '../../directions/english';
+import { NAMES_A_RING } from '../../directions/roadNames';
 import { cleanNames, type Names } from '../../import/names';
 import type { MapFeature, RoadGraph } from '../../pack';
 import { LineIndex } from '../../zones/lineIndex';
@@ -14,7 +15,6 @@ import { romanize } from './romanize';
 
 const ROADSIDE_M = 600;
 const FARTHEST_HINT_M = 3000;
-const NAMES_A_RING = /[二三四五六]环/;
 
 /** What a driver may have heard of, or will see signed. */
 const NEIGHBOUR_KINDS = new Set([

@@ -66,6 +66,11 @@ describe('a road name', () => {
     expect(textsOf(pack, 15)).toEqual([]);
   });
 
+  test('is the one that the voice uses', () => {
+    const { pack } = asciiMap('ab', { ways: { ab: { name: '北京-拉萨高速公路' } }, cellM: 300 });
+    expect(textsOf(pack, 16)).toEqual(['京藏高速']);
+  });
+
   test('stands once for both carriageways', () => {
     const carriageway = { name: '朝阳路', oneway: 'yes' };
     const { pack } = asciiMap('a---------b\nd---------c', { ways: { ba: carriageway, dc: carriageway }, cellM: 40 });
@@ -77,6 +82,14 @@ test('an interchange is named once, however many decks it has', () => {
   const deck = { highway: 'trunk', bridge: 'yes', name: '国贸桥' };
   const { pack } = asciiMap(' c\na b\n d', { ways: { ab: deck, cd: deck }, cellM: 400 });
   expect(textsOf(pack, 18)).toEqual(['国贸桥']);
+});
+
+test('a long name is not broken after a number', () => {
+  const { pack } = asciiMap('a-p-b', {
+    ways: { ab: {} },
+    nodes: { p: { aeroway: 'terminal', name: '首都机场3号航站楼' } },
+  });
+  expect(labelsOf(pack, 15)[0].runs.map(({ text }) => text)).toEqual(['首都机场', '3号航站楼']);
 });
 
 test('a station outranks a hotel, which appears once there is room', () => {

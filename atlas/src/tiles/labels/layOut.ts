@@ -46,14 +46,13 @@ function layoutOf(anchor: Spot, texts: [string, Spot][], { size, form }: LabelSt
   return { anchor, runs, boxes: runs.map(({ at, width }) => boxAround(at, width, size, CLEARANCE[form])) };
 }
 
-/** Breaks a long name at the word boundary nearest to its middle. */
+/** Breaks a long name at the word boundary nearest to its middle, but not after a number or an opening bracket. */
 function rowsOf(text: string): string[] {
   if (widthOf(text, 1) <= LONGEST_ROW) return [text];
   const offCentre = (index: number): number => Math.abs(index - text.length / 2);
-  const cut = [...WORDS.segment(text)].reduce(
-    (best, { index }) => (offCentre(index) <= offCentre(best) ? index : best),
-    0,
-  );
+  const cut = [...WORDS.segment(text)]
+    .filter(({ index }) => !/[\d(（]$/.test(text.slice(0, index)))
+    .reduce((best, { index }) => (offCentre(index) <= offCentre(best) ? index : best), 0);
   return [text.slice(0, cut).trim(), text.slice(cut).trim()].filter(Boolean);
 }
 

@@ -13,21 +13,22 @@ export function createTileRenderer({ shapes, names }: Basemap): (tile: TileAddre
   const labelsIn = createLabeller(names);
   const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
   const pen = canvas.getContext('2d');
-  let bareLand: Uint8Array | undefined;
+
+  function clear(): void {
+    pen.reset();
+    pen.scale(TILE_PIXELS / TILE_POINTS, TILE_PIXELS / TILE_POINTS);
+    pen.lineJoin = 'round';
+    pen.fillStyle = LAND;
+    pen.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
+  }
+  clear();
+  const bareLand = { pixels: Buffer.from(canvas.data()), image: toWebp(canvas) };
 
   return (tile) => {
-    const ids = figuresIn(shapes, tile.z, widen(tileBox(tile.x, tile.y), SHAPE_REACH));
-    const labels = labelsIn(tile);
-    function draw(): Uint8Array {
-      pen.reset();
-      pen.scale(TILE_PIXELS / TILE_POINTS, TILE_PIXELS / TILE_POINTS);
-      pen.lineJoin = 'round';
-      pen.fillStyle = LAND;
-      pen.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
-      paintShapes(pen, shapes, ids, tile);
-      paintLabels(pen, labels, tile);
-      return toWebp(canvas);
-    }
-    return ids.length + labels.length > 0 ? draw() : (bareLand ??= draw());
+    clear();
+    paintShapes(pen, shapes, figuresIn(shapes, tile.z, widen(tileBox(tile.x, tile.y), SHAPE_REACH)), tile);
+    paintLabels(pen, labelsIn(tile), tile);
+    // Encoding costs ten times what painting does, even for a tile that came out empty.
+    return canvas.data().equals(bareLand.pixels) ? bareLand.image : toWebp(canvas);
   };
 }
