@@ -5,7 +5,7 @@ import { describeDatabase, withDatabase } from '../db/database';
 import { InputError, locating, quoted } from '../inputError';
 import { readDatum } from '../points/import/datum';
 import { readPoints } from '../points/import/readPoints';
-import { savePoints } from '../points/store';
+import { hasDerivedPoints, savePoints } from '../points/store';
 import { readRules } from '../rules/readRules';
 import { loadRulesJson, saveRules } from '../rules/store';
 import { ruleWarnings } from '../rules/warnings';
@@ -19,8 +19,12 @@ export interface PointOptions extends StateOptions {
 
 const IGNORED_COLUMNS_SHOWN = 20;
 
-function tellWhereSaved(options: StateOptions): void {
-  console.log(`Saved in ${describeDatabase(readConfig(options).database)}. Servers on it need no restart.`);
+async function tellWhereSaved(options: StateOptions): Promise<void> {
+  const { database } = readConfig(options);
+  console.log(`Saved in ${describeDatabase(database)}. Servers on it need no restart.`);
+  if (!(await withDatabase(database, hasDerivedPoints))) {
+    console.error('Warning: no server has used this database. If yours is running, pass its --data and DATABASE_URL.');
+  }
   const demo = readConfig({ ...options, demo: true }).database;
   if (!options.demo && demo.kind === 'sqlite' && existsSync(demo.file)) {
     console.error('Note: the demo, which `npm start` runs, has its own database. Add --demo to import into that.');
@@ -43,7 +47,7 @@ export async function importPoints(file: string, options: PointOptions): Promise
       `Warning: these columns were ignored: ${ignored.slice(0, IGNORED_COLUMNS_SHOWN).map(quoted).join(', ')}.`,
     );
   }
-  tellWhereSaved(options);
+  await tellWhereSaved(options);
 }
 
 export async function importRules(file: string, options: StateOptions): Promise<void> {
@@ -61,5 +65,5 @@ export async function importRules(file: string, options: StateOptions): Promise<
   const dropped = before.rules.map(({ id }) => id).filter((id) => !imported.rules.some((rule) => rule.id === id));
   if (dropped.length > 0) console.error(`Warning: these rules no longer apply: ${dropped.join(', ')}.`);
   for (const warning of ruleWarnings(readRulebook(imported), Date.now())) console.error(`Warning: ${warning}`);
-  tellWhereSaved(options);
+  await tellWhereSaved(options);
 }

@@ -88,6 +88,7 @@ const comments = withDatabase(program.command('comments'))
 
 comments
   .command('remove')
+  .configureHelp({ showGlobalOptions: true })
   .description('remove a comment')
   .argument('<id>')
   .action(async (id) => (await import('./moderate')).takeDownComment(id, comments.opts()));

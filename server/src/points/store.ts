@@ -27,6 +27,10 @@ export async function loadPoints(db: Db): Promise<StoredPoint[]> {
   }));
 }
 
+/** Only a server writes these, so they show that one has run on the database. */
+export const hasDerivedPoints = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('points').select('id').where('source', '!=', 'operator').limit(1).execute()).length > 0;
+
 /** Adds or updates the drafts, and deletes every other point of the `replacing` sources. Equal points keep their stamp. */
 export function savePoints(
   db: Db,

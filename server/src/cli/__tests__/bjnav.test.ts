@@ -54,12 +54,16 @@ it('imports all of a file or none of it, apart from the demo, while servers run'
     stderr: `error: ${faulty}: Line 4, lat: "39.8x" is not a number.\n`,
   });
   const forDemo = scratchFile('demo.csv', csv.replaceAll('example-', 'demo-'));
-  expect((await bjnav('import', 'points', forDemo, '--demo')).stdout).toContain('3 added');
+  expect(await bjnav('import', 'points', forDemo, '--demo')).toMatchObject({
+    stdout: expect.stringContaining('3 added'),
+    stderr: expect.stringContaining('no server has used this database'),
+  });
   expect((await bjnav('import', 'points', exampleFile('points.geojson'))).stdout).toContain('2 added');
 
   const rules = editedRules((rulebook) => rulebook.rules.shift());
   const { stderr } = await bjnav('import', 'rules', scratchFile('rules.json', JSON.stringify(rules)));
   expect(stderr).toContain('these rules no longer apply: tail-local');
+  expect(stderr).not.toContain('no server');
 
   await expect.poll(() => get(second, '/rotation'), EVENTUALLY).toEqual(rules);
   const { points } = await get(second, '/points');

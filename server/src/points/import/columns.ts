@@ -8,8 +8,8 @@ export const POINT_COLUMNS = {
   lat: { aliases: ['latitude', '纬度'], required: true },
   lng: { aliases: ['lon', 'long', 'longitude', '经度'], required: true },
   direction: { aliases: ['heading', '方向'] },
-  activeHours: { aliases: ['hours', '时段'] },
-  appliesTo: { aliases: ['vehicles', '适用车辆'] },
+  activeHours: { aliases: ['hours', '时段', '限行时段', '限行时间'] },
+  appliesTo: { aliases: ['vehicles', '适用车辆', '适用车型', '限行车辆'] },
   validFrom: { aliases: ['start date', '开始日期', '生效日期'] },
   validTo: { aliases: ['valid until', 'end date', '结束日期', '截止日期'] },
 };

@@ -4,9 +4,11 @@ import { checkDistinct, columnFinder } from '../../tables/columns';
 import { checked, readJson } from '../../tables/readJson';
 import { POINT_COLUMNS, type PointRecord } from './columns';
 
+const NOT_GEOJSON = 'The file is JSON, but not a GeoJSON FeatureCollection.';
+
 const collectionSchema = z.object(
-  { type: z.literal('FeatureCollection'), features: z.array(z.unknown()) },
-  'The file is JSON, but not a GeoJSON FeatureCollection.',
+  { type: z.literal('FeatureCollection', NOT_GEOJSON), features: z.array(z.unknown()) },
+  NOT_GEOJSON,
 );
 
 const cellSchema = z

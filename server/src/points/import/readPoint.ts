@@ -32,7 +32,7 @@ const readKind = wordReader({
 });
 
 const readVehicleKind = wordReader({
-  nonlocal: ['外地', '外地车', '外埠', '外埠车'],
+  nonlocal: ['外地', '外地车', '外埠', '外埠车', '外地车辆', '非京牌'],
   fuel: ['燃油', '燃油车'],
   newEnergy: ['新能源', '新能源车'],
   truck: ['trucks', '货车'],
@@ -46,8 +46,9 @@ function readVehicleKinds(typed: string): VehicleKind[] {
 }
 
 function readDirection(typed: string): number | null {
-  const point = findCompassPoint(typed);
+  const point = findCompassPoint(typed.replace(/^[由自从向]|方向$/g, '').replace('往', '向'));
   if (point) return point === 'both' ? null : 45 * Object.keys(COMPASS).indexOf(point);
+  if (!/\p{Nd}/u.test(typed)) throw new InputError(`${quoted(typed)} is not a direction. Use degrees, NE or 北向南.`);
   const degrees = readDegrees(typed);
   if (degrees < 0 || degrees > 360) throw new InputError(`${degrees} is not a heading from 0 to 360.`);
   return degrees % 360;
