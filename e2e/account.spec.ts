@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { beijingDate, DAY_MS } from '@bjnav/core/time';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
@@ -46,9 +47,12 @@ test('acceptance 8, 9, 10 and 12: from registering to an approved permit, its re
   await consent.getByRole('link', { name: 'Allow linking' }).dispatchEvent('click');
 
   await tap(page, 'new-application');
-  // The last date stays on offer even if noon passes meanwhile.
-  await page.getByTestId('application-start').getByRole('radio').last().click();
-  await tap(page, 'submit-application');
+  // Tomorrow stays on offer even if noon passes meanwhile.
+  const tomorrow = beijingDate(Date.now() + DAY_MS);
+  await tap(page, 'application-start');
+  await expect(shown(page, 'month-after')).toBeVisible();
+  if (await shown(page, `day-${tomorrow}`).isHidden()) await tap(page, 'month-after');
+  await tap(page, `day-${tomorrow}`, 'submit-application');
   await expect(page.getByTestId('application-status')).toContainText('In review (simulated)');
   await tap(page, 'stand-in-approve');
   const notice = page.getByTestId('page-notice');
@@ -58,7 +62,7 @@ test('acceptance 8, 9, 10 and 12: from registering to an approved permit, its re
 
   const [saved] = await Promise.all([page.waitForResponse(/\/reminder$/), tap(page, 'reminder-toggle')]);
   const { validTo, reminder } = (await saved.json()).application;
-  const dueMs = Date.parse(`${validTo}T09:00:00+08:00`) - 86_400_000;
+  const dueMs = Date.parse(`${validTo}T09:00:00+08:00`) - DAY_MS;
   expect(Date.parse(reminder.scheduledAt)).toBe(dueMs);
 
   await page.reload();

@@ -1,6 +1,6 @@
 import { MAX_VEHICLES } from '@bjnav/core/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { BEIJING_CAR, Client, HEBEI_CAR } from './client';
 import {
@@ -82,6 +82,9 @@ describe('signing in', () => {
     await type('password', 'forgotten');
     await press('sign-in-submit');
     expect(screen.getByText('The email or password is wrong.')).toBeVisible();
+
+    fireEvent.press(screen.getByLabelText('Show password'));
+    expect(screen.getByTestId('password')).toHaveProp('secureTextEntry', false);
 
     await press('to-reset');
     await press('send-reset');

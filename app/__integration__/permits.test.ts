@@ -19,6 +19,7 @@ import {
   world,
 } from './phone';
 import { store } from '@/app/store';
+import { reminderSwitched } from '@/features/permits/permitsSlice';
 import { settingsChanged } from '@/features/settings/settingsSlice';
 import { saveVehicle } from '@/features/vehicles/saveVehicle';
 import { selectTraits } from '@/features/vehicles/traits';
@@ -88,7 +89,8 @@ describe('applying', () => {
     await link();
     await press('new-application');
     await press('application-type-sixRing');
-    await press('application-start-2027-01-08');
+    await press('application-start');
+    await press('day-2027-01-08');
     await elsewhere.ok('POST', '/demo/authority/expire-link');
     await press('submit-application');
     expect(screen.getByText('Link expired')).toBeVisible();
@@ -149,6 +151,23 @@ describe('results', () => {
     await settle(20_000);
     expect(notificationCentre.shown).toHaveLength(1);
     expect(await elsewhere.applications()).toMatchObject([{ unannounced: false }]);
+  });
+
+  it('gives a recorded permit and its reminder over to an official one, and does not revive it at a revocation', async () => {
+    await happen(() => {
+      store.dispatch(permitRecorded({ id: 'held', vehicleId, type: 'sixRing', from: '2027-01-05', to: '2027-01-11' }));
+      store.dispatch(reminderSwitched({ id: 'held', enabled: true }));
+    });
+    world.api.data.accounts[0].applications[0].simulated = false;
+    await elsewhere.decide(id, 'approve');
+    await leaveAndReturn();
+    expect(scheduledTimes()).toEqual(['2027-01-11T09:00:00+08:00']);
+    await open('RecordPermit', { vehicleId });
+    expect(screen.getByTestId('save-permit')).toBeDisabled();
+
+    await elsewhere.decide(id, 'reject');
+    await leaveAndReturn();
+    expect([selectTraits(store.getState(), vehicleId)!.permits, scheduledTimes()]).toEqual([[], []]);
   });
 
   it('stays silent with the toggle off, and still gives the permit to routes for that plate alone', async () => {

@@ -8,7 +8,9 @@ import { selectVehicleChange } from '@/features/account/vehicleChanges';
 import { syncVehicles } from '@/features/account/vehicleSync';
 import { refreshLink } from '@/features/permits/linkThunks';
 import { selectApplications, selectAwaitsResult } from '@/features/permits/permitsSlice';
+import { dropReplacedPermits } from '@/features/permits/replacedPermits';
 import { selectUnsentReminderId, sendReminders } from '@/features/reminders/reminderSync';
+import { selectRecordedPermits } from '@/features/vehicles/vehiclesSlice';
 import { reportCrash } from '@/services/crashReports';
 import { checkForResults } from '@/services/push/pushService';
 import { useAppActive } from './useAppActive';
@@ -43,6 +45,10 @@ export function useAccountSync(): void {
   const dispatch = useAppDispatch();
   const active = useAppActive();
   useEffect(() => void dispatch(dropOrphanToken()).catch(reportCrash), [dispatch]);
+
+  const applications = useAppSelector(selectApplications);
+  const recorded = useAppSelector(selectRecordedPermits);
+  useEffect(() => dispatch(dropReplacedPermits()), [applications, recorded, dispatch]);
 
   useChore(refreshAll, () => active, AT_REST_MS);
   useChore(syncVehicles, selectVehicleChange);

@@ -20,7 +20,11 @@ export function OfficialLinkScreen(): ReactElement {
   const link = useAppSelector(selectLink);
   const load = useLoad(refreshLink, useAppSelector(selectSignedIn));
   return (
-    <StackPage testID="official-link-screen" title={t.title}>
+    <StackPage
+      testID="official-link-screen"
+      title={t.title}
+      footer={link && link.state !== 'unavailable' && <LinkActions link={link} />}
+    >
       <MembersOnly>
         <FailureNote error={load.error} onRetry={load.run} />
         {!link && !load.error && <Placeholder />}
@@ -38,7 +42,6 @@ export function OfficialLinkScreen(): ReactElement {
                 <Row icon="lock-closed" title={t.keeps} subtitle={t.keepsText} />
               </Rows>
             </Section>
-            <LinkActions link={link} />
           </>
         )}
         <StatementLine />

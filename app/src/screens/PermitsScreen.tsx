@@ -7,7 +7,7 @@ import { MembersOnly } from '@/features/account/MembersOnly';
 import { ApplicationRow } from '@/features/permits/ApplicationRow';
 import { LinkPrompt } from '@/features/permits/LinkPrompt';
 import { LinkRow } from '@/features/permits/LinkRow';
-import { selectLinked } from '@/features/permits/permitsSlice';
+import { selectLink, selectLinked } from '@/features/permits/permitsSlice';
 import { refreshPermits } from '@/features/permits/permitThunks';
 import { ResultsToggle } from '@/features/permits/ResultsToggle';
 import { strings } from '@/features/permits/strings';
@@ -20,9 +20,10 @@ export function PermitsScreen({ navigation, route }: ScreenProps<'Permits'>): Re
   const t = useStrings(strings);
   const applications = useAppSelector(({ permits }) => permits.applications);
   const linked = useAppSelector(selectLinked);
+  const unavailable = useAppSelector(selectLink)?.state === 'unavailable';
   const signedIn = useAppSelector(selectSignedIn);
   const load = useLoad(refreshPermits, signedIn);
-  const footer = signedIn && (
+  const footer = signedIn && !unavailable && (
     <Button
       testID="new-application"
       icon="add"
@@ -37,7 +38,9 @@ export function PermitsScreen({ navigation, route }: ScreenProps<'Permits'>): Re
         <FailureNote error={load.error} onRetry={load.run} />
         <LinkPrompt />
         {!applications && !load.error && <Placeholder />}
-        {applications?.length === 0 && <Empty icon="document-text" title={t.emptyTitle} text={t.emptyText} />}
+        {applications?.length === 0 && !unavailable && (
+          <Empty icon="document-text" title={t.emptyTitle} text={t.emptyText} />
+        )}
         {!!applications?.length && (
           <Rows>
             {applications.map((application) => (

@@ -1,11 +1,13 @@
-import type { PermitType } from '@bjnav/core/rules';
 import { addDays, beijingDate } from '@bjnav/core/time';
 import { type ReactElement, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '@/app/hooks';
-import { Button, ChoiceRow, DateField, Note, Rows, StackPage, Surface, Text } from '@/components/ui';
+import { Button, DateField, Note, StackPage, Surface, Text } from '@/components/ui';
+import { selectOfficialPermits } from '@/features/permits/permitsSlice';
 import { StatementLine } from '@/features/statement/StatementLine';
+import { PermitTypeChoice } from '@/features/vehicles/PermitTypeChoice';
 import { PlateBadge } from '@/features/vehicles/PlateBadge';
 import { strings } from '@/features/vehicles/strings';
+import { replaces } from '@/features/vehicles/traits';
 import { permitRecorded, selectVehicle } from '@/features/vehicles/vehiclesSlice';
 import { useNow } from '@/hooks/useNow';
 import { commonStrings, useStrings } from '@/i18n';
@@ -13,7 +15,6 @@ import { newId } from '@/lib/newId';
 import type { ScreenProps } from '@/navigation/routes';
 
 const PERMIT_DAYS = 7;
-const TYPES: PermitType[] = ['withinSixRing', 'sixRing'];
 
 const fullTermFrom = (from: string): { from: string; to: string } => ({ from, to: addDays(from, PERMIT_DAYS - 1) });
 
@@ -23,8 +24,12 @@ export function RecordPermitScreen({ navigation, route: { params } }: ScreenProp
   const dispatch = useAppDispatch();
   const vehicle = useAppSelector((state) => selectVehicle(state, params.vehicleId));
   const today = beijingDate(useNow());
-  const [type, setType] = useState(params.permitType ?? TYPES[0]);
+  const [type, setType] = useState(params.permitType ?? 'withinSixRing');
   const [{ from, to }, setTerm] = useState(fullTermFrom(today));
+
+  const covered = useAppSelector((state) =>
+    selectOfficialPermits(state, params.vehicleId).some((official) => replaces(official, { from, to })),
+  );
 
   const save = (): void => {
     if (!navigation.isFocused()) return;
@@ -35,21 +40,10 @@ export function RecordPermitScreen({ navigation, route: { params } }: ScreenProp
   return (
     <StackPage
       title={t.holdPermit}
-      footer={<Button testID="save-permit" label={common.save} disabled={!vehicle} onPress={save} />}
+      footer={<Button testID="save-permit" label={common.save} disabled={!vehicle || covered} onPress={save} />}
     >
       {vehicle && <PlateBadge vehicle={vehicle} />}
-      <Rows role="radiogroup" aria-label={t.permitType}>
-        {TYPES.map((option) => (
-          <ChoiceRow
-            key={option}
-            testID={`held-${option}`}
-            title={t.permitTypes[option]}
-            subtitle={t.permitAreas[option]}
-            selected={option === type}
-            onPress={() => setType(option)}
-          />
-        ))}
-      </Rows>
+      <PermitTypeChoice testID="held" value={type} onChange={setType} />
       <Surface>
         <DateField
           testID="permit-from"
@@ -67,6 +61,7 @@ export function RecordPermitScreen({ navigation, route: { params } }: ScreenProp
           onChange={(date) => setTerm({ from, to: date })}
         />
       </Surface>
+      {covered && <Note tone="caution" text={t.officialCovers} />}
       {to < today && <Note tone="caution" text={t.alreadyOver} />}
       <Text variant="detail" color="soft">
         {t.selfReportedText}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '@/app/hooks';
 import { Button, Empty, Note, OfflineNote, Retry, Surface, TabPage } from '@/components/ui';
+import { StatementLine } from '@/features/statement/StatementLine';
 import { strings } from '@/features/vehicles/strings';
 import { VehicleEntry } from '@/features/vehicles/VehicleEntry';
 import { selectVehicles } from '@/features/vehicles/vehiclesSlice';
@@ -29,6 +30,7 @@ export function VehiclesScreen(): ReactElement {
           {vehicles.map((vehicle) => (
             <VehicleEntry key={vehicle.id} vehicle={vehicle} rulebook={rulebook} loading={loading} />
           ))}
+          <StatementLine />
           {vehicles.length < MAX_VEHICLES ? (
             <Button {...add} icon="add" />
           ) : (

@@ -31,6 +31,7 @@ export type VehicleFault =
   | 'nonlocal.beijingPlate'
   | 'plateType.mustBeGreen'
   | 'plateType.cannotBeGreen'
+  | 'truck.trailer'
   | 'energy.plateSaysElectric'
   | 'energy.plateSaysHybrid';
 
@@ -46,6 +47,7 @@ function faultsIn(fields: VehicleFields): VehicleFault[] {
   if (plate.energy && plate.energy !== fields.energy) {
     faults.push(plate.energy === 'electric' ? 'energy.plateSaysElectric' : 'energy.plateSaysHybrid');
   }
+  if (plate.trailer && !fields.truck) faults.push('truck.trailer');
   return faults;
 }
 

@@ -1,6 +1,7 @@
 import { mapStampSchema } from '@bjnav/core/api';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
+import { configuredAuthority } from '../official/configuredAuthority';
 import { ruleWarnings } from '../rules/warnings';
 
 const healthSchema = z.object({
@@ -8,10 +9,12 @@ const healthSchema = z.object({
   /** Routes are still planned while it is down, so the status stays 200. */
   database: z.enum(['up', 'down']),
   map: mapStampSchema,
+  permitAuthority: z.boolean(),
   warnings: z.array(z.string()),
 });
 
-export const healthRoutes: Routes = async (app, { context: { reference, map, clock } }) => {
+export const healthRoutes: Routes = async (app, { context }) => {
+  const { reference, map, clock } = context;
   app.get(
     '/health',
     {
@@ -22,6 +25,7 @@ export const healthRoutes: Routes = async (app, { context: { reference, map, clo
       status: 'ok',
       database: reference.inTouch ? 'up' : 'down',
       map: map.pack.info,
+      permitAuthority: configuredAuthority(context) !== null,
       warnings: ruleWarnings(reference.current.rulebook, clock.now()),
     }),
   );

@@ -5,8 +5,8 @@ import type { Mail } from './mailer';
 const WORDS = {
   zh: {
     subject: '北京限行导航：重置密码',
-    before: '请在应用中输入以下重置码，并设置新密码：',
-    after: `重置码 ${RESET_CODE_MINUTES} 分钟内有效，只能使用一次。如果不是你本人操作，请忽略此邮件，密码不会改变。`,
+    before: '请在应用中输入以下验证码，并设置新密码：',
+    after: `验证码 ${RESET_CODE_MINUTES} 分钟内有效，只能使用一次。如果不是你本人操作，请忽略此邮件，密码不会改变。`,
   },
   en: {
     subject: 'Beijing Driving Restriction Navigator: reset your password',

@@ -6,10 +6,21 @@ import { Labelled, type Labelling } from './Labelled';
 
 export interface FieldProps extends Labelling, TextInputProps {
   leading?: ReactNode;
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, error, hint, leading, style, onFocus, onBlur, ...input }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  hint,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
   const styles = useFieldStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -32,6 +43,7 @@ export function Field({ label, error, hint, leading, style, onFocus, onBlur, ...
             onBlur?.(event);
           }}
         />
+        {trailing}
       </View>
     </Labelled>
   );

@@ -6,9 +6,10 @@ import { Button, FormField, Surface } from '@/components/ui';
 import { useRequest } from '@/hooks/useRequest';
 import { useStrings } from '@/i18n';
 import { FailureNote } from './FailureNote';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT, PASSWORD_INPUT } from './inputKinds';
+import { EMAIL_INPUT } from './inputKinds';
 import { register, signIn } from './sessionThunks';
 import { strings } from './strings';
+import { usePasswordInput } from './usePasswordInput';
 
 export type SignInStep = 'signIn' | 'register' | 'reset';
 
@@ -26,6 +27,7 @@ export function CredentialsForm({
   onSignedIn,
 }: SignInFormProps & { isNew: boolean }): ReactElement {
   const t = useStrings(strings);
+  const passwordInput = usePasswordInput(isNew);
   const request = useRequest(isNew ? register : signIn);
   const { control, handleSubmit, getValues, setFocus } = useForm<Credentials>({
     resolver: zodResolver(isNew ? registrationSchema : loginSchema),
@@ -49,7 +51,7 @@ export function CredentialsForm({
           onSubmitEditing={() => setFocus('password')}
         />
         <FormField
-          {...(isNew ? NEW_PASSWORD_INPUT : PASSWORD_INPUT)}
+          {...passwordInput}
           control={control}
           name="password"
           label={t.password}

@@ -6,12 +6,13 @@ import { Button, FormField, Surface } from '@/components/ui';
 import { useRequest } from '@/hooks/useRequest';
 import { useStrings } from '@/i18n';
 import { FailureNote } from './FailureNote';
-import { NEW_PASSWORD_INPUT } from './inputKinds';
 import { confirmReset } from './sessionThunks';
 import { strings } from './strings';
+import { usePasswordInput } from './usePasswordInput';
 
 export function NewPasswordForm({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
   const t = useStrings(strings);
+  const passwordInput = usePasswordInput(true);
   const request = useRequest(confirmReset);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(newPasswordSchema),
@@ -37,7 +38,7 @@ export function NewPasswordForm({ onSignedIn }: { onSignedIn: () => void }): Rea
           onSubmitEditing={() => setFocus('password')}
         />
         <FormField
-          {...NEW_PASSWORD_INPUT}
+          {...passwordInput}
           control={control}
           name="password"
           label={t.newPassword}

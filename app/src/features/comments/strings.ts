@@ -12,7 +12,7 @@ export const strings = defineStrings({
     field: 'Add a comment',
     rule: `Use ${min} to ${max} characters`,
     post: 'Post',
-    report: 'Report a mistake in this point',
+    report: 'Report a mistake',
     refusals: {
       no_such_point: 'This point has been removed, so it takes no more comments.',
       too_many_attempts: 'That is a lot of comments. Try again in an hour.',
@@ -26,7 +26,7 @@ export const strings = defineStrings({
     field: '写评论',
     rule: `请输入 ${min} 至 ${max} 个字`,
     post: '发表',
-    report: '反馈此点位的错误',
+    report: '信息有误？去反馈',
     refusals: {
       no_such_point: '该点位已被移除，无法再评论。',
       too_many_attempts: '评论过于频繁，请一小时后再试。',

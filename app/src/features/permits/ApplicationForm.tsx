@@ -1,11 +1,12 @@
 import type { PermitOffer, Vehicle } from '@bjnav/core/api';
 import { formatDay } from '@bjnav/core/phrases';
 import type { PermitType } from '@bjnav/core/rules';
+import { addDays } from '@bjnav/core/time';
 import { type ReactElement, useState } from 'react';
 import { useAppSelector } from '@/app/hooks';
-import { Button, ChoiceRow, Labelled, Rows, Segmented, Surface } from '@/components/ui';
+import { Button, ChoiceRow, DateField, Labelled, Rows, Segmented, Surface, Text } from '@/components/ui';
 import { FailureNote } from '@/features/account/FailureNote';
-import { strings as vehicleStrings } from '@/features/vehicles/strings';
+import { PermitTypeChoice } from '@/features/vehicles/PermitTypeChoice';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useRequest } from '@/hooks/useRequest';
 import { useLanguage } from '@/i18n';
@@ -15,8 +16,6 @@ import { LinkPrompt } from './LinkPrompt';
 import { selectLinked } from './permitsSlice';
 import { submitApplication } from './permitThunks';
 import { strings } from './strings';
-
-const TYPES: PermitType[] = ['withinSixRing', 'sixRing'];
 
 interface ApplicationFormProps {
   vehicles: Vehicle[];
@@ -44,7 +43,7 @@ export function ApplicationForm({ vehicles, firstPlate, offer, onOfferChanged }:
   const request = useRequest(submitApplication);
   const [choices, setChoices] = useState<Choices>(() => ({
     plate: firstPlate,
-    permitType: TYPES[0],
+    permitType: 'withinSixRing',
     requestId: newId(),
   }));
   // Sending the same choices again is a retry. Other choices are another application.
@@ -72,29 +71,33 @@ export function ApplicationForm({ vehicles, firstPlate, offer, onOfferChanged }:
           ))}
         </Rows>
       </Labelled>
+      <PermitTypeChoice
+        testID="application-type"
+        value={permitType}
+        onChange={(value) => choose({ permitType: value })}
+      />
       <Surface>
-        <Segmented
-          testID="application-type"
-          label={t.permitType}
-          hint={vehicleStrings[lang].permitAreas[permitType]}
-          options={TYPES.map((value) => ({ value, label: t.type[value] }))}
-          value={permitType}
-          onChange={(value) => choose({ permitType: value })}
-        />
-        <Segmented
+        <DateField
           testID="application-start"
           label={t.startDate}
-          options={offer.startDates.map((value) => ({ value, label: formatDay(value, lang) }))}
           value={requestedStart}
+          min={offer.startDates[0]}
+          max={offer.startDates.at(-1)}
           onChange={(value) => choose({ requestedStart: value })}
         />
-        <Segmented
-          testID="application-days"
-          label={t.days}
-          options={offer.days.map((value) => ({ value, label: t.dayCount(value) }))}
-          value={days}
-          onChange={(value) => choose({ days: value })}
-        />
+        {offer.days.length > 1 ? (
+          <Segmented
+            testID="application-days"
+            label={t.days}
+            options={offer.days.map((value) => ({ value, label: t.dayCount(value) }))}
+            value={days}
+            onChange={(value) => choose({ days: value })}
+          />
+        ) : (
+          <Labelled label={t.days}>
+            <Text>{t.term(t.dayCount(days), formatDay(addDays(requestedStart, days - 1), lang))}</Text>
+          </Labelled>
+        )}
       </Surface>
       <LinkPrompt />
       <FailureNote error={request.error} words={t.refusals} onRetry={submit} />

@@ -4,7 +4,7 @@ export const linkStrings = defineStrings({
   en: {
     title: 'Link official account',
     row: 'Official account',
-    state: { unavailable: 'Not available', unlinked: 'Not linked', linked: 'Linked', expired: 'Link expired' },
+    state: { unavailable: "You can't apply here", unlinked: 'Not linked', linked: 'Linked', expired: 'Link expired' },
     prompt: {
       unavailable:
         'This server is not connected to a permit authority. Apply in the 北京交警 app, then record the permit on your vehicle. Routes and reminders will use it.',
@@ -32,21 +32,21 @@ export const linkStrings = defineStrings({
   zh: {
     title: '关联官方账号',
     row: '官方账号',
-    state: { unavailable: '暂不可用', unlinked: '未关联', linked: '已关联', expired: '关联已过期' },
+    state: { unavailable: '暂不支持在线办理', unlinked: '未关联', linked: '已关联', expired: '关联已过期' },
     prompt: {
       unavailable:
-        '当前服务器未接入发证机构。请在“北京交警”App 办理，再到车辆页登记进京证，即可用于路线规划和到期提醒。',
+        '本应用未接入官方办证系统。请在“北京交警”App 办理，再到车辆页登记进京证，即可用于路线规划和到期提醒。',
       unlinked: '关联官方账号后，才能申请和同步进京证。',
-      expired: '请重新关联官方账号，以便申请、同步和接收结果。',
+      expired: '重新关联后，才能申请、同步和接收结果。',
     },
     action: { unavailable: '登记进京证', unlinked: '关联', expired: '重新关联' },
-    explanation: '关联后会怎样',
+    explanation: '授权说明',
     sends: '代你提交申请',
-    sendsText: '发证机构会收到车牌号、进京证类型和日期。',
+    sendsText: '向官方提交车牌号、证件类型和日期',
     reads: '查询申请结果',
-    readsText: '我们的服务器会获取每条申请的状态和有效期。',
-    keeps: '不会接触你的密码',
-    keepsText: '授权在发证机构的页面完成，可随时解除关联。',
+    readsText: '获取每条申请的审核状态和有效期',
+    keeps: '不获取你的密码',
+    keepsText: '在官方页面完成授权，可随时解除',
     unlink: '解除关联',
     unlinkQuestion: '解除与官方账号的关联？',
     unlinkText: '重新关联前将无法申请、同步或查询结果。已有的申请会保留。',

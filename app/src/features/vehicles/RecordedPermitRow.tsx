@@ -2,6 +2,7 @@ import { formatDay } from '@bjnav/core/phrases';
 import { type ReactElement, useState } from 'react';
 import { useAppDispatch } from '@/app/hooks';
 import { QuestionSheet, RoundButton, Row } from '@/components/ui';
+import { strings as permitStrings } from '@/features/permits/strings';
 import { ReminderToggle } from '@/features/reminders/ReminderToggle';
 import { useLanguage, useStrings } from '@/i18n';
 import { strings } from './strings';
@@ -26,7 +27,7 @@ export function RecordedPermitRow({ permit, today }: { permit: RecordedPermit; t
         testID="recorded-permit"
         icon="document-text"
         tone={timing === 'valid' ? 'clear' : 'neutral'}
-        title={t.permitTypes[permit.type]}
+        title={permitStrings[lang].type[permit.type]}
         subtitle={`${dates}\n${t.permitTiming[timing]} · ${t.selfReported}`}
         trailing={
           <RoundButton kind="plain" icon="trash-outline" label={t.removePermit} onPress={() => setRemoving(true)} />

@@ -1,51 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Note, Text, TONE_ICONS } from '@/components/ui';
-import { spacing, useColors } from '@/theme';
+import { useStrings } from '@/i18n';
+import { corners, spacing, type Tone, useColors } from '@/theme';
 import type { Notice, Today } from './today';
+import { todayStrings } from './todayStrings';
 
-function NoticeLine({
-  tone,
-  title,
-  text,
-  icon,
-  testID,
-}: Omit<Notice, 'id'> & { icon: IconName; testID: string }): ReactElement {
-  const { mark } = useColors().tone[tone];
+interface Group {
+  binds: Notice['binds'];
+  tone: Tone;
+  icon: IconName;
+}
+
+/** Red is kept for what would be fined at this minute. */
+const GROUPS: Group[] = [
+  { binds: 'now', tone: 'restricted', icon: TONE_ICONS.restricted },
+  { binds: 'perhaps', tone: 'caution', icon: TONE_ICONS.caution },
+  { binds: 'later', tone: 'neutral', icon: 'time' },
+];
+
+function NoticeGroup({ binds, tone, icon, notices }: Group & { notices: Notice[] }): ReactElement | null {
+  const t = useStrings(todayStrings);
+  const { fill, mark } = useColors().tone[tone];
+  if (notices.length === 0) return null;
   return (
-    <View testID={testID} accessible style={styles.line}>
-      <Icon name={icon} color={mark} />
-      <View style={styles.words}>
-        <Text variant="detail" medium>
-          {title}
-        </Text>
-        <Text variant="detail" color="soft">
-          {text}
+    <View testID={`notices-${binds}`} style={[styles.group, { backgroundColor: fill }]}>
+      <View style={styles.heading}>
+        <Icon name={icon} color={mark} />
+        <Text medium color={tone} style={styles.shrinks}>
+          {t.binds[binds]}
         </Text>
       </View>
+      {notices.map(({ id, title, text }) => (
+        <View key={id + title} accessible>
+          <Text variant="detail" medium>
+            {title}
+          </Text>
+          <Text variant="detail" color="soft">
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
-export function TodayNotices({ today: { headline, notices, tailDay } }: { today: Today }): ReactElement {
-  const lead = headline.tone === 'clear' ? undefined : notices.at(0);
+export function TodayNotices({ today: { headline, notices } }: { today: Today }): ReactElement {
+  if (notices.length === 0) return <Note tone={headline.tone} title={headline.text} />;
   return (
-    <>
-      <Note
-        testID="today-lead"
-        tone={lead?.tone ?? headline.tone}
-        title={lead?.title ?? headline.text}
-        text={lead?.text}
-      />
-      {notices.slice(lead ? 1 : 0).map(({ id, ...notice }) => (
-        <NoticeLine key={id} {...notice} testID={`notice-${id}`} icon={TONE_ICONS[notice.tone]} />
+    <View style={styles.groups}>
+      {GROUPS.map((group) => (
+        <NoticeGroup key={group.binds} {...group} notices={notices.filter(({ binds }) => binds === group.binds)} />
       ))}
-      <NoticeLine {...tailDay} testID="tail-day" tone="info" icon="calendar" />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
-  words: { flex: 1 },
+  groups: { gap: spacing.sm },
+  group: { gap: spacing.sm, padding: spacing.md, borderRadius: corners.surface },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  shrinks: { flexShrink: 1 },
 });

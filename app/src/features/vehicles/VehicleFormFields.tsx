@@ -19,9 +19,10 @@ export function VehicleFormFields({ form, plateHint }: VehicleFormFieldsProps): 
   const { errors, isSubmitted } = useFormState({ control });
   const faultOf = (name: keyof VehicleFields): string | undefined => t.faults[errors[name]?.message as VehicleFault];
 
+  const switchFault = faultOf('nonlocal') ?? faultOf('truck');
   const changePlate = (plate: string): void => {
     const fields = withPlate(form.getValues(), plate);
-    for (const name of ['plate', 'plateType', 'energy', 'nonlocal'] as const) {
+    for (const name of ['plate', 'plateType', 'energy', 'nonlocal', 'truck'] as const) {
       form.setValue(name, fields[name], { shouldDirty: true });
     }
     if (isSubmitted) void form.trigger();
@@ -72,7 +73,7 @@ export function VehicleFormFields({ form, plateHint }: VehicleFormFieldsProps): 
           )}
         />
       </Surface>
-      {errors.nonlocal && <Note tone="restricted" text={faultOf('nonlocal')} />}
+      {!!switchFault && <Note tone="restricted" text={switchFault} />}
       <Rows>
         <Controller
           control={control}

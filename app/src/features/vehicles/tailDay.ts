@@ -29,10 +29,12 @@ export function tailDayFor(
   vehicle: VehicleTraits,
   today: string,
   lang: Language,
-): { title: string; text: string } {
+): { title: string; text: string } | null {
   const t = todayStrings[lang];
   const { tail } = vehicle;
   if (!rulebook.rules.some((rule) => rule.days === 'tailDays' && concerns(rule, vehicle))) {
+    // The rules hold only some of the limits on trucks, so they cannot say that one is exempt.
+    if (vehicle.truck) return null;
     return rulebook.unreadableRules > 0
       ? { title: t.tailUnpublished, text: t.rotationEnded }
       : { title: t.exemptTitle, text: t.exemptText };
@@ -43,9 +45,10 @@ export function tailDayFor(
   const weekdays = rotation.tails.flatMap((tails, index) => (tails.includes(tail) ? weekdayName(index + 1, lang) : []));
   const next = nextTailDay(rulebook.calendar, tail, today);
   const nextText =
-    next === today ? t.tailToday : next && t.tailNext(formatDay(next, lang), weekdayName(weekdayOf(next), lang));
+    t.tailSoon.find((_, ahead) => next === addDays(today, ahead)) ??
+    (next && t.tailNext(formatDay(next, lang), weekdayName(weekdayOf(next), lang)));
   return {
     title: weekdays.length > 0 ? t.tailDay(tail, weekdays.join(t.listSeparator)) : t.tailFree(tail),
-    text: t.rotationUntil(nextText ?? '', formatDay(rotation.to, lang)),
+    text: [nextText, t.rotationUntil(formatDay(rotation.to, lang))].filter(Boolean).join('\n'),
   };
 }

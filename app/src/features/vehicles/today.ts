@@ -14,7 +14,8 @@ import { todayStrings } from './todayStrings';
 
 export interface Notice {
   id: string;
-  tone: Tone;
+  /** A ban that is over for the day has no notice. */
+  binds: 'now' | 'perhaps' | 'later';
   title: string;
   text: string;
 }
@@ -23,10 +24,8 @@ export interface Today {
   /** The one line that matters most for the rest of the day. */
   headline: { tone: Tone; text: string };
   notices: Notice[];
-  tailDay: { title: string; text: string };
+  tailDay: { title: string; text: string } | null;
 }
-
-const GRAVEST_FIRST: Tone[] = ['restricted', 'caution', 'neutral'];
 
 const isAllDay = ([first]: Period[]): boolean => first.toMs - first.fromMs === DAY_MS;
 
@@ -49,14 +48,17 @@ function joined(periods: Period[]): Period[] {
   return spans;
 }
 
-function banNotice({ ruleId: id, title, zoneName, periods }: Closure, nowMs: number, lang: Language): Notice {
+/** One for each span of each ban, the first to end at the top. */
+function banNotices(bans: Closure[], nowMs: number, lang: Language): Notice[] {
   const t = todayStrings[lang];
-  const notice = { id, title: title[lang] };
-  const last = periods[periods.length - 1];
-  if (last.toMs <= nowMs) return { ...notice, tone: 'neutral', text: t.ended(endClock(last)) };
-  return last.certain
-    ? { ...notice, tone: 'restricted', text: t.closed(hoursText(periods, lang), zoneName[lang]) }
-    : { ...notice, tone: 'caution', text: t.maybeClosed(hoursText(periods, lang), zoneName[lang]) };
+  return bans
+    .flatMap((ban) => ban.periods.filter(({ toMs }) => toMs > nowMs).map((period) => ({ ...ban, period })))
+    .sort((a, b) => a.period.toMs - b.period.toMs)
+    .map(({ ruleId: id, title: rule, zoneName, period }) => {
+      const title = `${hoursText([period], lang)} ${zoneName[lang]}`;
+      if (!period.certain) return { id, binds: 'perhaps', title, text: t.calendarMissing(rule[lang]) };
+      return { id, binds: period.fromMs <= nowMs ? 'now' : 'later', title, text: rule[lang] };
+    });
 }
 
 /** A ban with hours is news, so it comes before one that holds all day, and so does not knowing. */
@@ -94,7 +96,7 @@ function doubtsAbout(rulebook: Rulebook, vehicle: VehicleTraits, simulated: bool
   const holds = { simulated, unreadable: rulebook.unreadableRules > 0, truck: vehicle.truck };
   return (['simulated', 'unreadable', 'truck'] as const)
     .filter((id) => holds[id])
-    .map((id) => ({ id, tone: 'caution', title: t[`${id}Title`], text: t[`${id}Text`] }));
+    .map((id) => ({ id, binds: 'perhaps', title: t[`${id}Title`], text: t[`${id}Text`] }));
 }
 
 /** What the rules mean for one vehicle on the Beijing day of `nowMs`. */
@@ -105,14 +107,12 @@ export function todayFor(rulebook: Rulebook, vehicle: VehicleTraits, nowMs: numb
   const real = { ...vehicle, permits: vehicle.permits.filter((permit) => !permit.simulated) };
   const simulated = bansToday(rulebook, real, nowMs).forPermit.length > forPermit.length;
   const doubts = doubtsAbout(rulebook, vehicle, simulated, lang);
-  const notices = [...others.map((ban) => banNotice(ban, nowMs, lang)), ...doubts].sort(
-    (a, b) => GRAVEST_FIRST.indexOf(a.tone) - GRAVEST_FIRST.indexOf(b.tone),
-  );
+  const notices = [...banNotices(others, nowMs, lang), ...doubts];
 
   let headline = banHeadline(others, nowMs, lang);
   if (forPermit.length > 0) {
     const tooNarrow = rangeOn(vehicle.permits, today) && t.permitTooNarrow(forPermit[0].zoneName[lang]);
-    notices.unshift({ id: 'permit', tone: 'restricted', title: t.permitTitle, text: tooNarrow ?? t.permitEverywhere });
+    notices.unshift({ id: 'permit', binds: 'now', title: t.permitTitle, text: tooNarrow ?? t.permitEverywhere });
     headline = { tone: 'restricted', text: tooNarrow ?? t.permitHeadline };
   }
   if (doubts.length > 0) headline ??= { tone: 'caution', text: doubts[0].title };

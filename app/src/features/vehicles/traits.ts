@@ -10,7 +10,7 @@ type VehicleId = string | null | undefined;
 const selectOfficial = (state: RootState, id: VehicleId): HeldPermit[] => selectOfficialPermits(state, id ?? '');
 
 // Whatever the type: the driver may have recorded the wrong one, and the official record decides.
-const replaces = (official: HeldPermit, recorded: RecordedPermit): boolean =>
+export const replaces = (official: HeldPermit, recorded: Pick<RecordedPermit, 'from' | 'to'>): boolean =>
   !official.simulated && official.from <= recorded.to && recorded.from <= official.to;
 
 /** A vehicle's recorded permits that no official record has replaced. */

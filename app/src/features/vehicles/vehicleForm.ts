@@ -13,7 +13,7 @@ export const NEW_VEHICLE: VehicleFields = {
 
 /** The form holds the plate as a province and the rest. A province typed or pasted into the rest takes over. */
 export function joinPlate(province: string, typed: string): string {
-  const whole = typed.trimStart();
+  const whole = typed.replace(/^[\s\p{Cf}]+/u, '');
   return whole && PROVINCES.includes(whole[0]) ? whole : province + typed;
 }
 
@@ -21,6 +21,7 @@ export function joinPlate(province: string, typed: string): string {
 export function withPlate(fields: VehicleFields, typed: string): VehicleFields {
   const { plate } = readPlate(typed);
   const next = { ...fields, plate: typed, nonlocal: !typed.startsWith(BEIJING) };
+  if (plate?.trailer) return { ...next, plateType: 'yellow', energy: 'fuel', truck: true };
   if (plate?.energy) return { ...next, plateType: 'newEnergyGreen', energy: plate.energy };
   // An exemption that came with a green plate must not outlive it.
   if (plate && fields.plateType === 'newEnergyGreen') return { ...next, plateType: 'smallBlue', energy: 'fuel' };

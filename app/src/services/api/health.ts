@@ -1,5 +1,7 @@
 import { api } from './base';
 
 export const healthApi = api.injectEndpoints({
-  endpoints: (build) => ({ health: build.query<unknown, void>({ query: () => ({ url: '/health' }) }) }),
+  endpoints: (build) => ({
+    health: build.query<{ permitAuthority?: boolean }, void>({ query: () => ({ url: '/health' }) }),
+  }),
 });

@@ -34,6 +34,15 @@ it.each([
   expect(on(date, clock, vehicle).headline).toEqual({ tone, text: expect.stringContaining(text) });
 });
 
+it('tells what binds now from what binds later, and leaves out what is over', () => {
+  const at = (clock) =>
+    on(WEDNESDAY, clock, visitor(inner)).notices.map(({ binds, title }) => `${binds} ${title.split(' on ')[0]}`);
+  expect(at('08:59')).toEqual(['now 07:00-09:00', 'later 09:00-17:00', 'later 17:00-20:00', 'now All day']);
+  expect(at('09:00')).toEqual(['now 09:00-17:00', 'later 17:00-20:00', 'now All day']);
+  expect(at('20:00')).toEqual(['now All day']);
+  expect(on(PAST_THE_TABLE, '08:00', local).notices).toMatchObject([{ binds: 'perhaps' }]);
+});
+
 it('asks for a permit on every day but those it covers, both ends included', () => {
   const asks = (date) => on(date, '23:59', visitor(inner)).notices.some(({ id }) => id === 'permit');
   expect(['2027-01-03', '2027-01-04', '2027-01-10', '2027-01-11'].map(asks)).toEqual([true, false, false, true]);
@@ -53,8 +62,9 @@ it('is not clear while a rule cannot be read', () => {
 it('gives the tail-number day, and skips holidays for the next date', () => {
   expect(on('2027-02-04', '12:00', local).tailDay).toEqual({
     title: 'Tail number 6: restricted on Wed',
-    text: 'Next on Wed 17 Feb. This rotation runs to 28 Mar.',
+    text: 'Next on Wed 17 Feb\nRotation runs to 28 Mar',
   });
+  expect(on(THURSDAY, '12:00', { ...visitor(), truck: true }).tailDay).toBeNull();
   expect(on(PAST_THE_TABLE, '12:00', local).tailDay.title).toContain('not published yet');
   expect(on(THURSDAY, '12:00', { ...local, energy: 'electric' }).tailDay.title).toBe('No tail-number day');
   expect(on(THURSDAY, '12:00', { ...visitor(), energy: 'electric' }).tailDay.title).toContain('Wed');
@@ -75,7 +85,9 @@ it('never says clear while a ban binds or may bind, and lists every ban that bin
       for (const rule of rulebook.rules) {
         if (rule.kind !== 'ban' || ruleBinds(rulebook.calendar, rule, vehicle, atMs) === 'no') continue;
         expect(headline.tone).not.toBe('clear');
-        expect(notices.map(({ id }) => id)).toContain(rule.who.withoutPermit ? 'permit' : rule.id);
+        expect(notices.filter(({ binds }) => binds !== 'later').map(({ id }) => id)).toContain(
+          rule.who.withoutPermit ? 'permit' : rule.id,
+        );
       }
     }),
     { seed: 1, numRuns: 300 },
