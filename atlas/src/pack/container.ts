@@ -2,7 +2,7 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import type { MapPack } from './mapPack';
 
 /** Raise it whenever the importer's output changes; a server then rebuilds an older pack from its extract. */
-export const PACK_FORMAT = 3;
+export const PACK_FORMAT = 4;
 
 export const SAMPLE_MAP_ID = `sample-${PACK_FORMAT}`;
 

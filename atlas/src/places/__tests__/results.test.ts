@@ -30,6 +30,11 @@ describe('ranking', () => {
     expect(names('四元桥宜家')).toEqual(['宜家家居', '四元桥']);
   });
 
+  test('中央 and 中华 may be left off a name', () => {
+    const { names } = town([spot('北京世纪坛医院', 'amenity=hospital'), spot('中华世纪坛', 'amenity=arts_centre', 1)]);
+    expect(names('世纪坛')[0]).toBe('中华世纪坛');
+  });
+
   test('the larger namesake comes first', () => {
     const { search } = town([outline('滨河公园', 'leisure=park', 5, 50), outline('滨河公园', 'leisure=park', 9, 900)]);
     expect(search('滨河公园')).toMatchObject([at(9), at(5)]);

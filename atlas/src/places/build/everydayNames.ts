@@ -58,7 +58,7 @@ const digit = (numeral: string): number => '一二三四五六七八九'.indexOf
 
 /** The regular ways in which a formal name is shortened. Each works on what the ones before it made. */
 const SHORTENINGS: ((name: string) => string)[] = [
-  (name) => name.replace('国际机场', '机场').replace('科学技术', '科技'),
+  (name) => name.replace('国际机场', '机场').replace('科学技术', '科技').replace('奥林匹克森林公园', '奥森'),
   (name) => name.replace(/(\d|[一二三四])号航站楼/, 'T$1航站楼'),
   (name) => name.replace(/^北京大学第(.)医院/, '北医$1院'),
   (name) => name.replace(/^北京大学(?=.)/, '北大').replace(/^中国人民大学(?=.)/, '人大'),
@@ -70,7 +70,7 @@ const SHORTENINGS: ((name: string) => string)[] = [
       (_, tens = '一', ones = '〇') => `${digit(tens)}${digit(ones)}`,
     ),
 ];
-const MAY_BE_SHORTENED = /机场|航站楼|[大中小科]学|十/;
+const MAY_BE_SHORTENED = /机场|航站楼|[大中小科]学|十|森林/;
 
 const nicknamesOf = (name: string): string[] =>
   NICKNAMES.get(name.replace(/[(（].*/, '')) ?? NICKNAMES.get(name.replace(/^北京|大楼$/g, '')) ?? [];
