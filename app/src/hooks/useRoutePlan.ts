@@ -7,7 +7,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppSelector } from '@/app/hooks';
 import { type Circumstances, type Gap, questionFor } from '@/features/route/question';
-import { replyAsOf } from '@/features/route/rejudge';
+import { PLAN_LIFE_MS, replyAsOf } from '@/features/route/rejudge';
 import { type RouteState, selectTripDraft } from '@/features/route/routeSlice';
 import { useLanguage } from '@/i18n';
 import { routeApi } from '@/services/api/route';
@@ -64,15 +64,18 @@ export function useRoutePlan(fix: Fix | null): RoutePlan {
   });
 
   const leavingNow = question !== null && question.departMs === undefined;
-  const due = live && !!question && nowMs - fulfilledTimeStamp > REFRESH_AFTER_MS[leavingNow ? 'now' : 'later'];
+  const ageMs = nowMs - fulfilledTimeStamp;
+  const clockSetBack = ageMs < -MINUTE_MS;
+  const due = live && !!question && (clockSetBack || ageMs > REFRESH_AFTER_MS[leavingNow ? 'now' : 'later']);
   useEffect(() => {
     if (due) void refetch();
   }, [due, nowMs, refetch]);
 
-  const reply = useMemo(
-    () => (currentData && leavingNow ? replyAsOf(currentData, nowMs) : currentData),
-    [currentData, leavingNow, nowMs],
-  );
+  const reply = useMemo(() => {
+    if (currentData && leavingNow) return replyAsOf(currentData, nowMs);
+    // A special day may have been announced since.
+    return ageMs > REFRESH_AFTER_MS.later + PLAN_LIFE_MS ? null : currentData;
+  }, [currentData, leavingNow, nowMs, ageMs]);
   return {
     draft,
     circumstances,

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { useAppSelector } from '@/app/hooks';
+import { datedHeadline } from '@/features/home/datedHeadline';
+import { selectRulesSavedMs } from '@/features/reference/referenceSlice';
 import { todayFor } from '@/features/vehicles/today';
 import { selectTraits } from '@/features/vehicles/traits';
 import { useLanguage } from '@/i18n';
@@ -10,10 +12,11 @@ import { useRulebook } from './useRulebook';
 export function useTodayHeadline(vehicleId: string | undefined): ReturnType<typeof todayFor>['headline'] | null {
   const { rulebook } = useRulebook();
   const traits = useAppSelector((state) => selectTraits(state, vehicleId));
+  const savedMs = useAppSelector(selectRulesSavedMs) ?? 0;
   const nowMs = useNow();
   const lang = useLanguage();
   return useMemo(
-    () => rulebook && traits && todayFor(rulebook, traits, nowMs, lang).headline,
-    [rulebook, traits, nowMs, lang],
+    () => rulebook && traits && datedHeadline(todayFor(rulebook, traits, nowMs, lang).headline, savedMs, nowMs, lang),
+    [rulebook, traits, savedMs, nowMs, lang],
   );
 }

@@ -58,7 +58,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
       );
     }
     if (settled && error) return <Retry error={error} onRetry={retry} />;
-    if (places?.length) return <PlaceList {...picking} kind="result" places={places} />;
+    if (places?.length) return <PlaceList {...picking} kind="result" places={places} query={query} />;
     if (!settled) return <Placeholder count={4} />;
     return <Empty icon="map-outline" title={t.nothingTitle(query)} text={t.nothingText} />;
   }

@@ -28,7 +28,7 @@ function finding(route: JudgedRoute, standing: Standing, lang: Language, nowMs: 
     case 'restricted': {
       const rules = brokenRules(route, lang, nowMs);
       return withReservations(
-        rules.length > 0 ? words.restricted(rules[0], rules.length) : words.unnamedRule,
+        rules.length > 0 ? words.restricted(rules[0], rules.length - 1) : words.unnamedRule,
         ...doubts,
       );
     }
@@ -40,7 +40,8 @@ function finding(route: JudgedRoute, standing: Standing, lang: Language, nowMs: 
     case 'partial':
       return words.noKnownBan + words.but + withReservations();
     case 'clear':
-      return route.simulation ? words.noKnownBan : words.clear;
+      if (route.simulation) return words.noKnownBan;
+      return words.clear + (route.points.length > 0 ? words.clauseBreak + words.noneCloses : '');
   }
 }
 

@@ -9,13 +9,16 @@ export interface VerdictCatalog {
   simulatedLabel(label: string | null): string;
   simulation: Record<'map' | 'permit', string>;
   clear: string;
+  /** Explains a count of restrictions beside a clear verdict. */
+  noneCloses: string;
   noKnownBan: string;
   but: string;
   /** Names the first rule and counts the rest, to stay short enough for a glance. */
-  restricted(first: string, count: number): string;
+  restricted(first: string, others: number): string;
   unnamedRule: string;
-  rule(title: string, details: string[]): string;
-  during(from: string | null, until: string | null): string;
+  /** `until` is null for a ban that does not lift, and `metAt` for one that binds from the start. */
+  rule(title: string, zone: string, until: string | null, metAt: string | null): string;
+  unnamedZone: string;
   unknown(reasons: string[]): string;
   doubts: Record<Doubt, string>;
   caveat(title: string): string;
@@ -30,11 +33,11 @@ export interface VerdictCatalog {
   fullStop: string;
 }
 
-const zhMinutes = (count: number): string => (count < 1 ? '不到 1 分钟' : `约 ${count} 分钟`);
+const zhMinutes = (count: number): string => (count < 1 ? '不到 1 分钟' : ` ${count} 分钟`);
 
 const zh: VerdictCatalog = {
   labels: {
-    restricted: '受限行',
+    restricted: '途经限行',
     unknown: '无法确定',
     closeCall: '注意时间',
     caveat: '留意标志',
@@ -44,31 +47,34 @@ const zh: VerdictCatalog = {
   simulatedLabel: (label) => (label ? `模拟：${label}` : '模拟结果'),
   simulation: { map: '在示例地图的模拟中，', permit: '在使用非真实进京证的模拟中，' },
   clear: '按此时间出发，本车全程不限行',
+  noneCloses: '沿途限制不影响本车通行',
   noKnownBan: '未发现违反已知规定',
   but: '，但',
-  restricted: (first, count) => `此路线违反 ${count} 项规定：${first}${count > 1 ? '等' : ''}`,
+  restricted: (first, others) => first + (others > 0 ? `；另违反 ${others} 项规定` : ''),
   unnamedRule: '此路线违反限行规定',
-  rule: (title, details) => `${title}（${details.join('，')}）`,
-  during: (from, until) => (from ? `约 ${from} 起受限` : '出发即受限') + (until ? `，至 ${until}` : ''),
-  unknown: (reasons) => `无法确定是否限行${reasons.length > 0 ? `，因为${reasons.join('，且')}` : ''}`,
+  rule: (title, zone, until, metAt) =>
+    `${title}：本车${until ? ` ${until} 前` : ''}不能在${zone}行驶${metAt ? `，而路线约 ${metAt} 经过` : ''}`,
+  unnamedZone: '该区域',
+  unknown: (reasons) => [...reasons, '无法判断是否限行'].join('，'),
   doubts: {
     noVehicle: '尚未选择车辆',
-    truck: '货车另有许多限制未收录',
+    truck: '货车另有许多规定未收录',
     unreadableRule: '当前版本无法识别部分限行规定',
-    calendar: '缺少当天的尾号轮换或节假日安排（可能尚未公布）',
+    calendar: '当天的尾号轮换或节假日安排尚未公布或未收录',
     missingZone: '地图缺少相关限行区域的范围',
   },
   caveat: (title) => title,
   unnamedCaveat: '沿途可能另有限制',
   points: (count) => `沿途有 ${count} 处适用于本车的限行点`,
   beyondMap: {
-    startM: (distance) => `起点一侧约 ${distance}在地图之外，未作核查`,
-    endM: (distance) => `终点一侧约 ${distance}在地图之外，未作核查`,
+    startM: (distance) => `前 ${distance}超出地图范围，未核查`,
+    endM: (distance) => `最后 ${distance}超出地图范围，未核查`,
   },
-  onlyAsEstimated: '前提是实际用时与预计相符',
+  onlyAsEstimated: '临近限行时段',
   closeCall: {
-    leaveBy: (boundary, deadline, spare) => `请在 ${deadline} 前驶出${boundary}范围，余量${zhMinutes(spare)}。`,
-    enterAfter: (boundary, deadline, spare) => `请勿在 ${deadline} 前驶入${boundary}范围，余量${zhMinutes(spare)}。`,
+    leaveBy: (boundary, deadline, spare) => `请在 ${deadline} 前驶离${boundary}区域，预计只富余${zhMinutes(spare)}。`,
+    enterAfter: (boundary, deadline, spare) =>
+      `请勿在 ${deadline} 前驶入${boundary}区域，预计解禁后${zhMinutes(spare)}到达。`,
   },
   unnamedBoundary: '限行',
   clauseBreak: '；',
@@ -93,13 +99,14 @@ const en: VerdictCatalog = {
     permit: 'in this simulation with a permit that is not real, ',
   },
   clear: 'this route is clear for this car at this departure time',
+  noneCloses: 'no restriction along it stops you',
   noKnownBan: 'no known rule is broken',
   but: ', but ',
-  restricted: (first, count) =>
-    `this route breaks ${counted(count, 'rule')}: ${first}${count > 1 ? ` and ${count - 1} more` : ''}`,
+  restricted: (first, others) => first + (others > 0 ? `; the route breaks ${counted(others, 'more rule')}` : ''),
   unnamedRule: 'this route breaks a rule',
-  rule: (title, details) => `${title} (${details.join(', ')})`,
-  during: (from, until) => `from ${from ? `about ${from}` : 'the start'}${until ? ` until ${until}` : ''}`,
+  rule: (title, zone, until, metAt) =>
+    `${title}: no driving ${zone}${until ? ` until ${until}` : ''}${metAt ? `, and you would be there at ${metAt}` : ''}`,
+  unnamedZone: 'in its zone',
   unknown: (reasons) =>
     `it is not known whether this trip is allowed${reasons.length > 0 ? `, because ${reasons.join(' and ')}` : ''}`,
   doubts: {

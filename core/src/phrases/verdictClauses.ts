@@ -23,12 +23,13 @@ export function brokenRules(route: JudgedRoute, lang: Language, nowMs: number): 
     const closure = closureOf(route, ruleId);
     const enterMs = Date.parse(enterAt);
     const liftsMs = closure?.periods.find(({ toMs }) => toMs > enterMs)?.toMs ?? Infinity;
-    const during = words.during(
-      fromM > 0 ? formatMoment(enterMs, nowMs, lang) : null,
+    return words.rule(
+      closure?.title[lang] ?? ruleId,
+      closure?.zoneName[lang] ?? words.unnamedZone,
       // A period that runs to the schedule's end was only cut there.
       liftsMs < route.schedule.toMs ? formatMoment(liftsMs, nowMs, lang) : null,
+      fromM > 0 ? formatMoment(enterMs, nowMs, lang) : null,
     );
-    return closure ? words.rule(closure.title[lang], [closure.zoneName[lang], during]) : words.rule(ruleId, [during]);
   });
 }
 

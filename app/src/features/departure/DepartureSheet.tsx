@@ -115,6 +115,11 @@ export function DepartureSheet({ vehicle, departMs, onChoose, onClose }: Departu
       </View>
       <View onLayout={measureNotes} style={[styles.notes, { minHeight }]}>
         {vehicle && rulebook && <DayBans bans={day.bans} constant={constant} />}
+        {vehicle?.permits.some(({ simulated, to }) => simulated && to >= beijingDate(nowMs)) && (
+          <Text variant="detail" color="caution">
+            {t.simulated}
+          </Text>
+        )}
         {!(vehicle && rulebook?.unreadableRules === 0) && (
           <Text variant="detail" color="caution">
             {vehicle ? t.noRules : t.noVehicle}

@@ -2,13 +2,13 @@ import { defineStrings } from '@/i18n';
 
 export const strings = defineStrings({
   en: {
-    search: 'Search for a place',
+    search: 'Where to?',
     switchVehicle: (plate: string) => `${plate}, switch car`,
     addVehicle: 'Add your car to see if it can drive today',
     noRules: "Today's rules have not loaded. Tap to retry",
     loadingRules: "Checking today's rules",
+    byOldRules: (day: string) => `No ban known for today, by the rules saved on ${day}`,
     notices: 'Notices',
-
     layers: 'Map layers',
     layerNames: { restriction: 'Restrictions', camera: 'Cameras', notice: 'Notices' },
     layerHints: {
@@ -29,8 +29,8 @@ export const strings = defineStrings({
     addVehicle: '添加车辆，查看今天是否限行',
     noRules: '今日限行规定未能加载，点按重试',
     loadingRules: '正在查询今日限行',
+    byOldRules: (day: string) => `今日暂无已知限行（规定更新于${day}）`,
     notices: '通告',
-
     layers: '地图图层',
     layerNames: { restriction: '限行', camera: '摄像头', notice: '通告' },
     layerHints: {
@@ -41,7 +41,7 @@ export const strings = defineStrings({
     locate: '显示我的位置',
     enableLocation: '开启定位',
     offMap: '你的位置在地图范围之外。',
-    savedPoints: (moment: string) => `显示的是 ${moment} 保存的点位`,
+    savedPoints: (moment: string) => `点位更新于 ${moment}`,
     noSavedPoints: '本机没有保存的限行点位',
     notUpdated: '限行信息未能更新，点按重试',
   },

@@ -4,7 +4,7 @@ import type { SceneCamera } from '@/features/mapView/scene';
 import { useMapInfo } from '@/hooks/useMapInfo';
 
 const CITY = { mode: 'center', center: CENTRAL_BEIJING, zoom: 9.4 } as const;
-const DISTRICT_ZOOM = 10;
+const DISTRICT_ZOOM = 12;
 const STREET_ZOOM = 14;
 
 export interface HomeCamera {

@@ -63,6 +63,7 @@ const slice = createSlice({
     selectPoints: (state) => state.points?.items ?? NO_POINTS,
     selectPointsCursor: (state) => state.points?.cursor ?? null,
     selectPointsSavedMs: (state) => state.points?.atMs ?? null,
+    selectRulesSavedMs: (state) => state.rules?.atMs ?? null,
     selectMapInfo: (state) => state.map,
     selectRulebook: createSelector(
       (state: ReferenceState) => state.rules?.json,
@@ -73,4 +74,11 @@ const slice = createSlice({
 
 export const referenceReducer = slice.reducer;
 export const { pointsReceived, rulesReceived, mapReceived, oldDataDropped } = slice.actions;
-export const { selectPoints, selectPointsCursor, selectPointsSavedMs, selectMapInfo, selectRulebook } = slice.selectors;
+export const {
+  selectPoints,
+  selectPointsCursor,
+  selectPointsSavedMs,
+  selectRulesSavedMs,
+  selectMapInfo,
+  selectRulebook,
+} = slice.selectors;

@@ -8,7 +8,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { corners, floating, makeStyles, sizes, spacing, strokes, timing } from '@/theme';
 
 /** The largest share of the room that the sheet takes from the map until it is pulled up. */
-const MOST_AT_REST = 0.62;
+const MOST_AT_REST = 0.66;
 const GRIP_HEIGHT = spacing.lg;
 
 interface PullUpSheetProps {

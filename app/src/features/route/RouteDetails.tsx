@@ -42,7 +42,12 @@ export function RouteDetails({
           </Text>
         )}
       </Section>
-      <Section title={t.directions}>{list(steps, 'route-step')}</Section>
+      <Section title={t.directions}>
+        <Text variant="detail" color="soft">
+          {t.via(route.via)}
+        </Text>
+        {list(steps, 'route-step')}
+      </Section>
     </View>
   );
 }

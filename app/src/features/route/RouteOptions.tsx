@@ -11,10 +11,10 @@ import { countText } from './routeItems';
 import { joinedSpans, lengthOf } from './routeScene';
 import { strings } from './strings';
 
-/** A card has room for one or two names, so it leaves out the roads that every option takes. */
-function tellingRoads({ via }: Route, routes: readonly Route[]): string[] {
-  const telling = via.filter((road) => routes.some((other) => !other.via.includes(road)));
-  return telling.length > 0 ? telling : via;
+/** A card has room for one name in full, so it takes the road that the fewest other options share. */
+function tellingRoad({ via }: Route, routes: readonly Route[]): string[] {
+  const takers = (road: string): number => routes.filter((route) => route.via.includes(road)).length;
+  return [...via].sort((a, b) => takers(a) - takers(b)).slice(0, 1);
 }
 
 interface RouteOptionsProps {
@@ -22,10 +22,11 @@ interface RouteOptionsProps {
   chosen: Route;
   onChoose: (routeId: string) => void;
   style: ViewStyle;
-  cardStyle: ViewStyle;
+  /** Gives each card an equal share of the row. Otherwise it is as wide as its words. */
+  equal: boolean;
 }
 
-export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: RouteOptionsProps): ReactElement {
+export function RouteOptions({ routes, chosen, onChoose, style, equal }: RouteOptionsProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const t = useStrings(strings);
@@ -34,7 +35,8 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
   // Says why a slower route comes first when none is lawful.
   const byClosedLength =
     routes[0].verdict === 'restricted' && routes.some(({ durationS }) => durationS < routes[0].durationS);
-  const crowded = routes.length > 2 && routes.some(({ durationS }) => durationS * 1000 > HOUR_MS);
+  const narrow = equal && routes.length > 1;
+  const crowded = equal && routes.length > 2 && routes.some(({ durationS }) => durationS * 1000 > HOUR_MS);
   return (
     <View role="radiogroup" aria-label={t.options} style={style}>
       {routes.map((route) => {
@@ -52,28 +54,28 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
             aria-checked={selected}
             aria-label={[duration, distance, count, label, closed, t.via(route.via)].filter(Boolean).join(', ')}
             onPress={() => onChoose(route.id)}
-            style={[styles.option, cardStyle, selected && styles.selected]}
+            style={[styles.option, equal && styles.equal, selected && styles.selected]}
           >
-            <View style={styles.figures}>
-              <Text medium variant={crowded ? 'detail' : 'body'} color={selected ? 'accent' : 'text'}>
-                {duration}
+            <View style={!narrow && styles.line}>
+              <Text medium variant={crowded ? 'body' : 'heading'} color={selected ? 'accent' : 'text'}>
+                {crowded ? t.tight(duration) : duration}
               </Text>
+              <Text variant="detail">{distance}</Text>
+            </View>
+            <View style={!narrow && styles.line}>
               <View style={styles.count}>
-                <Icon name={TONE_ICONS[tone]} size={sizes.iconSmall} color={colors.tone[tone].mark} />
-                <Text variant="fine" color={tone} style={styles.shrinks}>
+                <Icon name={TONE_ICONS[tone]} size={spacing.md} color={colors.tone[tone].mark} />
+                <Text variant={narrow && lang === 'en' ? 'fine' : 'detail'} style={styles.shrinks}>
                   {count}
                 </Text>
               </View>
-            </View>
-            <View style={styles.way}>
-              <Text variant="fine">{distance}</Text>
               {!!closed && (
                 <Text variant="fine" color="restricted">
                   {closed}
                 </Text>
               )}
-              <Text variant="fine" color="soft" numberOfLines={1} style={styles.via}>
-                {t.via(tellingRoads(route, routes))}
+              <Text variant="fine" color="soft" style={styles.shrinks}>
+                {t.via(tellingRoad(route, routes))}
               </Text>
             </View>
           </Tappable>
@@ -84,23 +86,17 @@ export function RouteOptions({ routes, chosen, onChoose, style, cardStyle }: Rou
 }
 
 const useStyles = makeStyles((colors) => ({
-  way: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  via: { flexGrow: 1, width: sizes.mainAction },
   option: {
+    flexGrow: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: corners.surface,
     borderWidth: strokes.thin,
     borderColor: colors.border,
   },
+  equal: { flex: 1 },
   selected: { borderColor: colors.accent, backgroundColor: colors.tint },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  count: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.hair },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  count: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinks: { flexShrink: 1 },
 }));

@@ -39,7 +39,7 @@ export function RouteSummary({
       chosen={route}
       onChoose={choice.choose}
       style={groupStyle}
-      cardStyle={short ? styles.natural : styles.equal}
+      equal={!short}
     />
   );
   const cards = reply.routes[0].verdict === 'restricted' ? [instead, options] : [options, instead];
@@ -70,6 +70,4 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.lg },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   stack: { gap: spacing.sm },
-  natural: { flexGrow: 1 },
-  equal: { flex: 1 },
 });

@@ -22,10 +22,10 @@ function ItemRow({ item: { icon, tone, title, reason, passing, hours } }: { item
         <Text variant="detail" medium={binds} color={binds ? tone : 'soft'}>
           {reason}
         </Text>
-        <Text variant="fine" color="soft">
+        <Text variant="detail" color="soft">
           {passing}
         </Text>
-        <Text variant="fine" color="soft">
+        <Text variant="detail" color="soft">
           {hours}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Heading, Icon, Text, TONE_ICONS } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useLanguage, useStrings } from '@/i18n';
 import { sizes, spacing, textIsLarge, useColors } from '@/theme';
 import { arrivalMs } from './rejudge';
@@ -16,10 +17,11 @@ export function Verdict({ route }: { route: Route }): ReactElement {
   const nowMs = useNow();
   const colors = useColors();
   const { tone, label, sentence } = verdictWords(route, lang, nowMs);
+  const short = useShortScreen();
   const beside = !textIsLarge();
   const arrival = (
     <View style={beside && styles.arrival}>
-      <Text variant="fine" medium>
+      <Text variant={short ? 'fine' : 'detail'} medium>
         {t.arrival(beijingClock(arrivalMs(route)))}
       </Text>
       <Text variant="fine" color="soft">
@@ -32,13 +34,13 @@ export function Verdict({ route }: { route: Route }): ReactElement {
       <View style={styles.headline}>
         <View style={styles.label}>
           <Icon name={TONE_ICONS[tone]} size={sizes.iconLarge} color={colors.tone[tone].mark} />
-          <Heading color={tone} style={styles.shrinks}>
+          <Heading variant={short ? 'heading' : 'title'} color={tone} style={styles.shrinks}>
             {label}
           </Heading>
         </View>
         {beside && arrival}
       </View>
-      <Text variant="detail" aria-live="polite">
+      <Text variant={short ? 'detail' : 'body'} aria-live="polite">
         {sentence}
       </Text>
       {!beside && arrival}
@@ -50,7 +52,6 @@ const styles = StyleSheet.create({
   verdict: { gap: spacing.xs },
   headline: {
     flexDirection: 'row',
-
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,

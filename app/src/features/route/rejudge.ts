@@ -30,11 +30,12 @@ export function leavingAt(route: Route, departMs: number): Route {
   };
 }
 
-/** A reply to "leave now" as it stands a little later, or null once it is too old to show. */
+/** A reply to "leave now" as it stands a little later, or null once it is too old or the clock has been set back. */
 export function replyAsOf(reply: RouteReply, nowMs: number): RouteReply | null {
   const ageMs = nowMs - departureMs(reply.routes[0]);
+  // `nowMs` is a whole minute, so a new reply may be ahead of it by less than one.
+  if (ageMs > PLAN_LIFE_MS || ageMs < -MINUTE_MS) return null;
   if (ageMs <= 0) return reply;
-  if (ageMs > PLAN_LIFE_MS) return null;
   const { routes, clearFrom, stationOption } = reply;
   const toStation = stationOption && { ...stationOption, route: leavingAt(stationOption.route, nowMs) };
   return {

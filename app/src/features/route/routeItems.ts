@@ -143,18 +143,9 @@ function pointItem(passed: RoutePoint, schedule: Schedule, wording: Wording): Ro
   return { ...item, tone: point.kind === 'restriction' ? 'restricted' : 'info', reason };
 }
 
-/** The route's count of restrictions, with how many of them bind the car when not all do. */
-export function countText({ restrictionIds, points, schedule, verdict, doubts }: Route, lang: Language): string {
-  const count = restrictionIds.length;
-  const harmless = points.filter(
-    (passed) => restrictionIds.includes(passed.point.id) && whyHarmless(passed, schedule),
-  ).length;
-  const t = strings[lang];
-  if (count > 0 && doubts.includes('noVehicle')) return t.restrictionCount(count);
-  // A plain zero would read as clear.
-  if (verdict === 'unknown') return t.knownCount(count - harmless);
-  return harmless === 0 ? t.restrictionCount(count) : t.bindingCount(count - harmless, count);
-}
+/** Every rule broken and every active point within reach, whomever it binds. A zero would pass an unknown for clear. */
+export const countText = ({ restrictionIds: { length }, verdict }: Route, lang: Language): string =>
+  length === 0 && verdict === 'unknown' ? strings[lang].noneKnown : strings[lang].restrictionCount(length);
 
 /** Zones and points in driving order. A rule is listed once, however many stretches and entry points it has. */
 export function routeItems(route: Route, wording: Wording): RouteItem[] {

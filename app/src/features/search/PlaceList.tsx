@@ -4,6 +4,7 @@ import { formatDistance } from '@bjnav/core/phrases';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '@/i18n';
+import { placeIcon } from './placeIcon';
 import { PlaceRow } from './PlaceRow';
 
 export interface PlacePicking {
@@ -12,16 +13,17 @@ export interface PlacePicking {
 }
 
 const LOOKS = {
-  result: { icon: 'location', tone: 'info', testID: 'search-result' },
-  recent: { icon: 'time-outline', tone: 'neutral', testID: 'search-recent' },
+  result: { tone: 'info', testID: 'search-result' },
+  recent: { tone: 'neutral', testID: 'search-recent' },
 } as const;
 
 interface PlaceListProps extends PlacePicking {
   kind: keyof typeof LOOKS;
   places: readonly PlaceResult[];
+  query?: string;
 }
 
-export function PlaceList({ kind, places, here, onChoose }: PlaceListProps): ReactElement {
+export function PlaceList({ kind, places, query, here, onChoose }: PlaceListProps): ReactElement {
   const lang = useLanguage();
   return (
     <View>
@@ -29,7 +31,9 @@ export function PlaceList({ kind, places, here, onChoose }: PlaceListProps): Rea
         <PlaceRow
           key={place.id}
           {...LOOKS[kind]}
+          icon={kind === 'recent' ? 'time-outline' : placeIcon(place)}
           name={place.name}
+          query={query}
           address={place.address}
           distance={here ? formatDistance(distanceM(here, place), lang) : undefined}
           onPress={() => onChoose(place)}

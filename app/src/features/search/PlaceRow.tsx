@@ -7,22 +7,29 @@ interface PlaceRowProps {
   icon: IconName;
   tone?: Tone;
   name: string;
+  /** What was typed, which is marked where the name holds it. */
+  query?: string;
   address?: string;
   distance?: string;
   onPress: () => void;
   testID: string;
 }
 
-export function PlaceRow({ icon, tone, name, address, distance, ...rest }: PlaceRowProps): ReactElement {
+export function PlaceRow({ icon, tone, name, query = '', address, distance, ...rest }: PlaceRowProps): ReactElement {
   const styles = useStyles();
-
+  const from = name.toLowerCase().indexOf(query.toLowerCase());
+  const [start, end] = from < 0 ? [0, 0] : [from, from + query.length];
   return (
     <Tappable {...rest} style={styles.row}>
       <IconTile name={icon} tone={tone} />
       <View style={styles.words}>
         <View style={styles.headline}>
           <Text numberOfLines={2} style={styles.name}>
-            {name}
+            {name.slice(0, start)}
+            <Text medium color="accent">
+              {name.slice(start, end)}
+            </Text>
+            {name.slice(end)}
           </Text>
           <Text variant="fine" color="soft">
             {distance}

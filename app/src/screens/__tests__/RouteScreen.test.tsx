@@ -93,6 +93,31 @@ describe('the verdict on screen', () => {
     expect(verdict()).toHaveTextContent(/^Restricted/);
   });
 
+  test('is planned again when the clock is set back into a ban', async () => {
+    await openAt('20:30');
+    await asked[0].answer();
+    expect(verdict()).toHaveTextContent(/^Clear/);
+
+    await settle(() => jest.setSystemTime(wednesday('19:00')), 60_000);
+    expect(verdict()).toBeNull();
+    await settle(() => {});
+    await asked[1].answer();
+    expect(verdict()).toHaveTextContent(/^Restricted/);
+  });
+
+  test('for a later departure gives way to a retry once the server has long been silent', async () => {
+    await openAt('10:00');
+    await leaveAt('21:00');
+    await asked[1].answer();
+    expect(verdict()).toHaveTextContent(/^Clear/);
+
+    await settle(() => jest.setSystemTime(wednesday('10:30')), 60_000);
+    await settle(() => {});
+    await asked.at(-1)!.fail(new Failure('offline'));
+    expect(verdict()).toBeNull();
+    expect(screen.getByTestId('retry')).toBeOnTheScreen();
+  });
+
   test.each([
     ['start_off_map', /start point is too far/],
     ['end_off_map', /destination is too far/],

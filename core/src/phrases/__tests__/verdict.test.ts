@@ -61,15 +61,15 @@ test('a restricted trip says which rule binds, where and when', () => {
   expect(english(route)).toEqual({
     tone: 'restricted',
     label: 'Restricted',
-    sentence: 'This route breaks 1 rule: Tail-number restriction (inside the 5th Ring, from about 10:10 until 20:00).',
+    sentence: 'Tail-number restriction: no driving inside the 5th Ring until 20:00, and you would be there at 10:10.',
   });
-  expect(chinese(route)).toBe('此路线违反 1 项规定：尾号限行（五环内，约 10:10 起受限，至 20:00）。');
+  expect(chinese(route)).toBe('尾号限行：本车 20:00 前不能在五环内行驶，而路线约 10:10 经过。');
 });
 
 test('each rule is counted once, and one that never lifts is given no end', () => {
   const route = judged(VISITOR, '2027-01-06T10:00', ['municipality', 'core', 'core']);
   expect(english(route).sentence).toBe(
-    'This route breaks 2 rules: Entry permit required (anywhere in Beijing, from about 10:10) and 1 more.',
+    'Entry permit required: no driving anywhere in Beijing, and you would be there at 10:10; the route breaks 1 more rule.',
   );
   expect(brokenRules(route, 'en', NOW_MS)[1]).toMatch(/^2nd Ring ban/);
 });
@@ -85,7 +85,7 @@ test.each([
 test('a close call gives its deadline', () => {
   const beforeBan = judged(LOCAL, '2027-01-06T06:34', ['inside-ring5']);
   expect(english(beforeBan).sentence).toContain('Be outside the 5th Ring by 07:00; you have 6 minutes to spare.');
-  expect(chinese(beforeBan)).toContain('请在 07:00 前驶出五环内范围，余量约 6 分钟。');
+  expect(chinese(beforeBan)).toContain('请在 07:00 前驶离五环内区域，预计只富余 6 分钟。');
   expect(english(judged(LOCAL, '2027-01-06T19:51', ['inside-ring5'])).sentence).toContain(
     'Stay outside the 5th Ring until 20:00; you are due there 1 minute later.',
   );

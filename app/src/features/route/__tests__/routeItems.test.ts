@@ -41,12 +41,12 @@ test('lists zones and points in driving order, each rule once, with why it binds
   ]);
 });
 
-test('counts every point, and says how many bind the car when not all do', () => {
+test('counts every point, and gives no zero where the verdict is not known', () => {
   const countWith = (points: Route['points']) => countText(tenKilometres(localCar, nowMs, { points }), 'en');
   const closure = passed(point('closure'), 1000);
   expect(countWith([closure])).toBe('1 restriction');
-  expect(countWith([closure, passed(point('no trucks'), 2000, false)])).toBe('1 of 2 applies');
-  expect(countText(tenKilometres(null, nowMs), 'en')).toBe('0 known');
+  expect(countWith([closure, passed(point('no trucks'), 2000, false)])).toBe('2 restrictions');
+  expect(countText(tenKilometres(null, nowMs), 'en')).toBe('Not known');
 });
 
 test('does not call the entry of a closed zone open because the route passes it by', () => {
