@@ -6,7 +6,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Icon, Tappable, Text, TONE_ICONS } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
-import { corners, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
+import { corners, makeStyles, spacing, strokes, useColors } from '@/theme';
 import { countText } from './routeItems';
 import { joinedSpans, lengthOf } from './routeScene';
 import { strings } from './strings';
