@@ -14,20 +14,18 @@ export type GuidanceInput = { type: 'fix'; fix: Fix } | { type: 'tick'; atMs: nu
 
 const LOCATE = { approaching: approach, following: follow, offRoute: rejoin };
 
-const progress = (course: Course, { traveledM }: Guidance, estimated: boolean): GuidanceEvent => ({
+const progress = (course: Course, { traveledM, signal }: Guidance): GuidanceEvent => ({
   type: 'progress',
   traveledM,
   remainingM: course.route.distanceM - traveledM,
   nextManeuverIndex: nextManeuverIndex(course, traveledM),
-  estimated,
+  estimated: signal !== 'good',
 });
 
 function takeTick(course: Course, state: Guidance): GuidanceStep {
   const estimated = estimate(course, state);
-  return {
-    state: estimated,
-    events: estimated.traveledM === state.traveledM ? [] : [progress(course, estimated, true)],
-  };
+  const standsInForFix = estimated.signal !== 'good' && estimated.traveledM !== state.traveledM;
+  return { state: estimated, events: standsInForFix ? [progress(course, estimated)] : [] };
 }
 
 function takeFix(course: Course, state: Guidance, fix: Fix, phase: keyof typeof LOCATE): GuidanceStep {
@@ -37,7 +35,7 @@ function takeFix(course: Course, state: Guidance, fix: Fix, phase: keyof typeof 
   if (track.motion?.fix !== fix) return takeTick(course, { ...state, track });
 
   const located = LOCATE[phase](course, { ...state, track, signal: 'good' }, track.motion);
-  const events = [progress(course, located.state, false), ...located.events];
+  const events = [progress(course, located.state), ...located.events];
   if (phase !== 'offRoute' || located.state.phase !== 'following') return { state: located.state, events };
   const voice = openingVoice(state.voice.opening ?? MANDARIN.rejoined, state.voice.said);
   return { state: { ...located.state, voice }, events };
