@@ -1,7 +1,7 @@
 /** The widths of what is drawn over the map, in points. Dashes are a dash and a gap, in line widths. */
 export const mapStrokes = {
-  chosen: 9,
-  other: 6,
+  chosen: 8,
+  other: 5,
   direction: 1.8,
   turn: 7,
   edge: 1.5,

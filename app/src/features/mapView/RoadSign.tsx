@@ -4,28 +4,28 @@ import { Text } from '@/components/ui';
 import { corners, makeStyles, sizes, spacing, strokes } from '@/theme';
 import type { SceneSign } from './scene';
 
-/** Like every marker it is centred on its place, so the name sits in one corner of a clear box. */
+export const SIGN_WIDTH = 3 * sizes.target;
+
+/** Which corner of the sign points at its junction, and from how far. */
+export const SIGN_PLACES = {
+  left: { anchor: 'bottom-right', offset: [-spacing.md, -spacing.lg] },
+  right: { anchor: 'bottom-left', offset: [spacing.md, -spacing.lg] },
+} satisfies Record<SceneSign['side'], { anchor: `bottom-${SceneSign['side']}`; offset: [number, number] }>;
+
 export function RoadSign({ sign: { text, side } }: { sign: SceneSign }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden collapsable={false} style={[styles.box, styles[side]]}>
-      <View style={[styles.plate, side === 'left' ? styles.pointsRight : styles.pointsLeft]}>
-        <Text testID="map-sign" variant="detail" medium color="onNavy" numberOfLines={1} allowFontScaling={false}>
-          {text}
-        </Text>
-      </View>
+    <View aria-hidden style={[styles.plate, styles[side]]}>
+      <Text testID="map-sign" variant="detail" medium color="onNavy" numberOfLines={2} allowFontScaling={false}>
+        {text}
+      </Text>
     </View>
   );
 }
 
-const HALF = 3 * sizes.control;
-
 const useStyles = makeStyles((colors) => ({
-  box: { width: 2 * HALF, height: 2 * sizes.target, pointerEvents: 'none' },
-  left: { alignItems: 'flex-end', paddingRight: HALF + spacing.md },
-  right: { alignItems: 'flex-start', paddingLeft: HALF + spacing.md },
   plate: {
-    maxWidth: '100%',
+    maxWidth: SIGN_WIDTH,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: corners.surface,
@@ -33,6 +33,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.navy.text,
     backgroundColor: colors.navy.fill,
   },
-  pointsLeft: { borderBottomLeftRadius: 0 },
-  pointsRight: { borderBottomRightRadius: 0 },
+  left: { borderBottomRightRadius: 0 },
+  right: { borderBottomLeftRadius: 0 },
 }));

@@ -29,7 +29,7 @@ export function lineStrokes(role: SceneLine['role'], colors: Colors): Stroke[] {
   if (role === 'direction') return [{ color: navy.text, width: mapStrokes.direction }];
   if (role === 'turn') {
     return [
-      { color: navy.fill, width: mapStrokes.chosen + mapStrokes.edge },
+      { color: navy.fill, width: mapStrokes.turn + 2 * mapStrokes.edge },
       { color: navy.text, width: mapStrokes.turn },
     ];
   }

@@ -12,7 +12,7 @@ import { useColors } from '@/theme';
 import type { CanvasProps } from '../canvas';
 import { PICTURES } from '../pictures';
 import { type Pose, viewportOf } from '../pose';
-import { RoadSign } from '../RoadSign';
+import { RoadSign, SIGN_PLACES } from '../RoadSign';
 import { type Motion, useCamera } from '../useCamera';
 import { MAX_ZOOM, MIN_ZOOM, type Viewport } from '../viewport';
 import { CarLayer, MarkerLayer, OverlayLayers } from './layers';
@@ -81,7 +81,7 @@ function StyledMap({ mapStyle, ...props }: CanvasProps & { mapStyle: string }): 
       <MarkerLayer markers={scene.markers} />
       {scene.car && <CarLayer car={scene.car} />}
       {scene.sign && (
-        <Marker lngLat={[scene.sign.lng, scene.sign.lat]} pointerEvents="none">
+        <Marker lngLat={[scene.sign.lng, scene.sign.lat]} {...SIGN_PLACES[scene.sign.side]}>
           <RoadSign sign={scene.sign} />
         </Marker>
       )}

@@ -1,21 +1,21 @@
 import { TILE_PIXELS } from '@bjnav/core/tiles';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, UrlTile } from 'react-native-maps';
+import MapView, { UrlTile } from 'react-native-maps';
 import { spacing } from '@/theme';
 import type { CanvasProps } from '../canvas';
 import { carPicture, markerPicture } from '../pictures';
 import { type Pose, viewportOf } from '../pose';
-import { RoadSign } from '../RoadSign';
 import type { SceneCamera, SceneCar } from '../scene';
 import { CAR_IMPORTANCE, importanceOf } from '../thinMarkers';
 import { type Motion, useCamera } from '../useCamera';
 import { useGlidingCar } from '../useGlidingCar';
-import { fromCamera, fromCoordinate, toCamera, toCoordinate } from './camera';
+import { fromCamera, fromCoordinate, toCamera } from './camera';
 import { createCameraDriver } from './createCameraDriver';
 import { Drawing } from './Drawing';
-import { MIDDLE, PictureMarker } from './PictureMarker';
+import { PictureMarker } from './PictureMarker';
 import { zoomLimits } from './provider';
+import { SignMarker } from './SignMarker';
 
 function Car({ car, camera, mapHeading }: { car: SceneCar; camera: SceneCamera; mapHeading: number }): ReactElement {
   const shown = useGlidingCar(car);
@@ -102,11 +102,7 @@ export function PlatformMap(props: CanvasProps): ReactElement {
           onPress={() => onTap(marker)}
         />
       ))}
-      {scene.sign && (
-        <Marker key={scene.sign.text + scene.sign.side} coordinate={toCoordinate(scene.sign)} anchor={MIDDLE}>
-          <RoadSign sign={scene.sign} />
-        </Marker>
-      )}
+      {scene.sign && <SignMarker key={scene.sign.text + scene.sign.side} sign={scene.sign} />}
       {scene.car && <Car car={scene.car} camera={scene.camera} mapHeading={viewport.heading} />}
     </MapView>
   );
