@@ -17,6 +17,8 @@ export interface ServerConfig {
   logLevel: string;
   smtpUrl?: string;
   mailFrom?: string;
+  /** Where the web build sends crash reports, which the page's security policy must allow. */
+  sentryDsn?: string;
 }
 
 /** The command-line options that say whose state to use. */
@@ -29,24 +31,25 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(
   error: 'List the addresses or ranges of your proxies, such as 127.0.0.1,10.0.0.0/8',
 });
 
+const webAddressSchema = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address' });
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address, or unset it to use SQLite')
     .optional(),
   BJNAV_WEB_DIR: z.string().default(WEB_DIR),
-  BJNAV_EXTRACT_URL: z
-    .url({ protocol: /^https?$/, error: 'Use an http:// or https:// address' })
-    .default('https://download.geofabrik.de/asia/china/beijing-latest.osm.pbf'),
+  BJNAV_EXTRACT_URL: webAddressSchema.default('https://download.geofabrik.de/asia/china/beijing-latest.osm.pbf'),
   BJNAV_TRUST_PROXY: z
     .string()
     .transform((list) => list.trim().split(/[\s,]+/))
     .pipe(z.array(proxySchema))
     .default([]),
-  BJNAV_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  BJNAV_REQUESTS_PER_MINUTE: z.coerce.number('Use a whole number above 0').int().positive().default(6000),
   BJNAV_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   BJNAV_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address' }).optional(),
   BJNAV_MAIL_FROM: z.string().optional(),
+  BJNAV_SENTRY_DSN: webAddressSchema.optional(),
 });
 
 export function readConfig({ data, demo = false }: StateOptions, env: NodeJS.ProcessEnv = process.env): ServerConfig {
@@ -73,5 +76,6 @@ export function readConfig({ data, demo = false }: StateOptions, env: NodeJS.Pro
     logLevel: settings.BJNAV_LOG_LEVEL,
     smtpUrl: settings.BJNAV_SMTP_URL,
     mailFrom: settings.BJNAV_MAIL_FROM,
+    sentryDsn: settings.BJNAV_SENTRY_DSN,
   };
 }

@@ -14,8 +14,10 @@ export interface ServeOptions extends StateOptions, MapOptions {
   port: number;
 }
 
-/** How long requests under way get to finish at a stop. Supervisors commonly kill after 10 s. */
+/** How long requests under way get to finish at a stop. */
 const STOP_GRACE_MS = 5000;
+/** Supervisors commonly kill after 10 s, and a database that has gone silent would hold the stop for longer. */
+const STOP_LIMIT_MS = 8000;
 
 function summary({ config, map, reference }: ServerContext, address: string): string {
   const { id, date, sample } = map.pack.info;
@@ -45,8 +47,12 @@ export async function serve(options: ServeOptions): Promise<void> {
   const stopJobs = startJobs(jobs, app.log);
 
   await stopAsked;
-  await stopJobs();
   setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
+  setTimeout(() => {
+    app.log.warn('Stopped without waiting for unfinished work');
+    process.exit(0);
+  }, STOP_LIMIT_MS).unref();
+  await stopJobs();
   await app.close();
   app.log.info('Stopped');
 }

@@ -12,7 +12,7 @@ import { generalLimit } from './rateLimit';
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-const SECURITY_HEADERS: FastifyHelmetOptions = {
+const securityHeaders = ({ sentryDsn }: ServerConfig): FastifyHelmetOptions => ({
   contentSecurityPolicy: {
     directives: {
       fontSrc: ["'self'", 'data:'],
@@ -21,13 +21,13 @@ const SECURITY_HEADERS: FastifyHelmetOptions = {
       // maplibre-gl starts its worker, and decodes tiles, from blobs.
       workerSrc: ["'self'", 'blob:'],
       imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
       // It would break plain HTTP on a home or office network.
       upgradeInsecureRequests: null,
     },
   },
   strictTransportSecurity: { includeSubDomains: false },
-};
+});
 
 /** A Fastify server with all that every route shares, and no routes of the product's yet. */
 export async function createShell(config: ServerConfig, logStream?: LogStream): Promise<FastifyInstance> {
@@ -47,7 +47,7 @@ export async function createShell(config: ServerConfig, logStream?: LogStream): 
     reply.header('cache-control', 'no-store');
     done();
   });
-  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(helmet, securityHeaders(config));
   await app.register(rateLimit, generalLimit(config.requestsPerMinute));
   await publishOpenApi(app);
   return app;

@@ -88,6 +88,12 @@ describe('rate limits', () => {
   });
 });
 
+it('lets the page send crash reports to the configured address, and to no other', async () => {
+  const server = await startTestServer({ env: { BJNAV_SENTRY_DSN: 'https://key@sentry.example.com/1' } });
+  const { headers } = await server.get('/health');
+  expect(headers['content-security-policy']).toContain("connect-src 'self' data: blob: https://sentry.example.com");
+});
+
 it('serves the web app with security headers, caching only what is named by its content', async () => {
   const server = await startTestServer();
   const bundle = `index-${'0a'.repeat(16)}.js`;

@@ -3,7 +3,8 @@ import { connect, createServer } from 'node:net';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { saveRules } from '../../rules/store';
-import { cleanUpLater, emptyDatabase } from '../../testing/cleanUp';
+import { serveBjnav } from '../../testing/bjnavProcess';
+import { cleanUpLater, emptyDatabase, scratchDir } from '../../testing/cleanUp';
 import { editedRules } from '../../testing/files';
 import { startTestServer } from '../../testing/testServer';
 import { zonedMap } from '../../testing/zonedMap';
@@ -57,7 +58,7 @@ it('plans by the rules in memory while they cannot be read', async () => {
   expect((await server.get('/health')).body.database).toBe('up');
 });
 
-/** A relay to the test database that can be cut and restored. */
+/** A relay to the test database that can be cut, restored and silenced. */
 async function relayTo(databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
@@ -78,7 +79,12 @@ async function relayTo(databaseUrl) {
   await open(0);
   cleanUpLater(cut);
   url.host = `127.0.0.1:${relay.address().port}`;
-  return { url: url.href, cut, restore: () => open(url.port) };
+  return {
+    url: url.href,
+    cut,
+    restore: () => open(url.port),
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
+  };
 }
 
 it.runIf(process.env.TEST_DATABASE_URL)('serves guests while PostgreSQL is down, and recovers by itself', async () => {
@@ -99,4 +105,11 @@ it.runIf(process.env.TEST_DATABASE_URL)('serves guests while PostgreSQL is down,
   await relay.restore();
   await server.runJobs();
   expect((await server.get('/account', { token })).status).toBe(200);
+});
+
+it.runIf(process.env.TEST_DATABASE_URL)('stops on SIGTERM while PostgreSQL is silent', async () => {
+  const relay = await relayTo((await emptyDatabase()).DATABASE_URL);
+  const server = await serveBjnav(['--data', scratchDir()], { DATABASE_URL: relay.url });
+  relay.silence();
+  expect(await server.stop('SIGTERM')).toMatchObject({ status: 0, stdout: expect.stringContaining('without waiting') });
 });

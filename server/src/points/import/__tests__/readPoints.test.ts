@@ -72,11 +72,16 @@ it.each([
   [{ lat: 116.4, lng: 39.9 }, 'They seem to be swapped'],
   [{ lat: 31.2, lng: 121.5 }, 'Line 2: Latitude 31.2 and longitude 121.5 are not in Beijing'],
   [{ appliesTo: 'bus' }, 'Line 2, appliesTo: "bus"'],
+  [{ direction: '进京方向' }, 'not a direction'],
   [{ direction: 400 }, 'not a heading'],
   [{ validFrom: '2027-02-01', validTo: '2027-01-01' }, 'is before validFrom'],
   [{ id: 'osm:n1' }, "kept for the server's own points"],
 ])('refuses %j', (cells, message) => {
   expect(() => readOne(cells)).toThrow(message);
+});
+
+it.each(['由北向南', '从北往南', '向南', '北向南方向', '180°'])('reads the direction %s', (direction) => {
+  expect(readOne({ direction }).direction).toBe(180);
 });
 
 it('takes a repeated row once, and refuses two different rows with one id', () => {
