@@ -107,13 +107,12 @@ const en: VerdictCatalog = {
   rule: (title, zone, until, metAt) =>
     `${title}: no driving ${zone}${until ? ` until ${until}` : ''}${metAt ? `, and you would be there at ${metAt}` : ''}`,
   unnamedZone: 'in its zone',
-  unknown: (reasons) =>
-    `it is not known whether this trip is allowed${reasons.length > 0 ? `, because ${reasons.join(' and ')}` : ''}`,
+  unknown: (reasons) => `${reasons.length > 0 ? `${reasons.join(' and ')}, so ` : ''}this trip may be restricted`,
   doubts: {
     noVehicle: 'no car is chosen',
     truck: 'trucks have many further limits that are not checked',
     unreadableRule: 'this version cannot read one of the rules',
-    calendar: 'the tail-number rotation or holidays for that date are missing or not published yet',
+    calendar: "that date's rotation or holidays are missing or not published yet",
     missingZone: 'the map lacks a zone that the rules need',
   },
   // Only these openings lose their capital, since any other first word may be a place's name.

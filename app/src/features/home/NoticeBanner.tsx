@@ -23,7 +23,7 @@ export function NoticeBanner({ notices, onOpen }: NoticeBannerProps): ReactEleme
         testID="notice-banner"
         icon="megaphone-outline"
         text={pointTitle(first, lang)}
-        lines={1}
+        lines={2}
         trailing={others.length > 0 ? <Pill tone="neutral" label={`+${others.length}`} /> : null}
         onPress={() => (others.length > 0 ? setListing(true) : onOpen(first.id))}
       />

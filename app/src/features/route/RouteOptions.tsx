@@ -6,16 +6,11 @@ import { View, type ViewStyle } from 'react-native';
 import { Icon, Tappable, Text, TONE_ICONS } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
-import { corners, makeStyles, spacing, strokes, useColors } from '@/theme';
+import { corners, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
 import { countText } from './routeItems';
 import { joinedSpans, lengthOf } from './routeScene';
 import { strings } from './strings';
-
-/** A card has room for one name in full, so it takes the road that the fewest other options share. */
-function tellingRoad({ via }: Route, routes: readonly Route[]): string[] {
-  const takers = (road: string): number => routes.filter((route) => route.via.includes(road)).length;
-  return [...via].sort((a, b) => takers(a) - takers(b)).slice(0, 1);
-}
+import { tellingRoads } from './tellingRoads';
 
 interface RouteOptionsProps {
   routes: readonly Route[];
@@ -35,11 +30,12 @@ export function RouteOptions({ routes, chosen, onChoose, style, equal }: RouteOp
   // Says why a slower route comes first when none is lawful.
   const byClosedLength =
     routes[0].verdict === 'restricted' && routes.some(({ durationS }) => durationS < routes[0].durationS);
+  const roads = tellingRoads(routes);
   const narrow = equal && routes.length > 1;
   const crowded = equal && routes.length > 2 && routes.some(({ durationS }) => durationS * 1000 > HOUR_MS);
   return (
     <View role="radiogroup" aria-label={t.options} style={style}>
-      {routes.map((route) => {
+      {routes.map((route, index) => {
         const selected = route === chosen;
         const { tone, label } = verdictWords(route, lang, nowMs);
         const duration = formatDuration(route.durationS, lang);
@@ -64,7 +60,11 @@ export function RouteOptions({ routes, chosen, onChoose, style, equal }: RouteOp
             </View>
             <View style={!narrow && styles.line}>
               <View style={styles.count}>
-                <Icon name={TONE_ICONS[tone]} size={spacing.md} color={colors.tone[tone].mark} />
+                <Icon
+                  name={TONE_ICONS[tone]}
+                  size={narrow ? spacing.md : sizes.iconSmall}
+                  color={colors.tone[tone].mark}
+                />
                 <Text variant={narrow && lang === 'en' ? 'fine' : 'detail'} style={styles.shrinks}>
                   {count}
                 </Text>
@@ -75,7 +75,7 @@ export function RouteOptions({ routes, chosen, onChoose, style, equal }: RouteOp
                 </Text>
               )}
               <Text variant="fine" color="soft" style={styles.shrinks}>
-                {t.via(tellingRoad(route, routes))}
+                {t.via(roads[index])}
               </Text>
             </View>
           </Tappable>

@@ -75,8 +75,8 @@ test('each rule is counted once, and one that never lifts is given no end', () =
 });
 
 test.each([
-  ['no car is chosen', judged(null, '2027-01-06T10:00')],
-  ['trucks have many further limits', judged({ ...LOCAL, truck: true }, '2027-01-06T10:00')],
+  ['No car is chosen', judged(null, '2027-01-06T10:00')],
+  ['Trucks have many further limits', judged({ ...LOCAL, truck: true }, '2027-01-06T10:00')],
   ['not published yet', judged(LOCAL, '2027-06-02T10:00', ['inside-ring5'])],
 ])('an unknown verdict says what is not known: %s', (reason, route) => {
   expect(english(route)).toEqual({ tone: 'caution', label: 'Not known', sentence: expect.stringContaining(reason) });

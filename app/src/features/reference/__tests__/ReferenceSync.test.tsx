@@ -46,3 +46,14 @@ test('asks for changes on each return to the app, and for everything once the da
   await leaveAndReturn();
   await expectHeld(['a']);
 });
+
+test('syncs when the day changes in Beijing', async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T23:59:00+08:00') });
+  serve({ all: everything(2, 'a'), [cursor(1)]: everything(2, 'a') });
+  await renderInApp(<ReferenceSync />);
+  await expectHeld(['a']);
+
+  serve({ [cursor(2)]: everything(3, 'b') });
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  await expectHeld(['b']);
+});
