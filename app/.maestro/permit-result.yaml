@@ -19,7 +19,7 @@ name: 'acceptance 9 and 10: a result notification opens the application, whose r
 - tapOn: .*Allow linking.*
 
 - tapOn: { id: new-application }
-- tapOn: { id: submit-application }
+- runFlow: { file: steps/tap-below.yaml, env: { ID: submit-application } }
 - runFlow: { file: steps/tap-below.yaml, env: { ID: stand-in-approve } }
 - tapOn: { id: back }
 - runFlow: steps/pull-down-notifications.yaml
