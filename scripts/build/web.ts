@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { buildIfStale, ROOT } from './cached';
 import { APP_DIR, runExpo } from './expo';
+import { precompress } from './precompress';
 
 const INPUTS = [
   'core/src',
@@ -12,6 +13,7 @@ const INPUTS = [
   'app/index.ts',
   'app/app.config.ts',
   'package-lock.json',
+  'scripts/build',
 ];
 
 /** The browser loads the map's worker by address, so the bundler never sees it. */
@@ -26,6 +28,7 @@ export function buildWeb(): Promise<void> {
     try {
       await runExpo(['export', '--platform', 'web', '--output-dir', staging]);
       cpSync(fileURLToPath(import.meta.resolve(`maplibre-gl/dist/${MAP_WORKER}`)), join(staging, MAP_WORKER));
+      precompress(staging);
       rmSync(join(webDir, '_expo'), { recursive: true, force: true });
       cpSync(staging, webDir, { recursive: true });
     } finally {

@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { HttpError } from './errors';
 import type { Routes } from './routes';
 
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?(\.\w+)+$/;
 
 /** The app's web build. A browser that asks for any other page gets the app, which reads the address itself. */
 export const webAppRoutes: Routes = async (app, { context }) => {
@@ -12,6 +12,7 @@ export const webAppRoutes: Routes = async (app, { context }) => {
     root: context.config.webDir,
     dotfiles: 'ignore',
     cacheControl: false,
+    preCompressed: true,
     setHeaders: (reply, path) =>
       reply.header('cache-control', NAMED_BY_CONTENT.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });

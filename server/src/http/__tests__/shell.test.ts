@@ -114,3 +114,15 @@ it('serves the web app with security headers, caching only what is named by its 
   });
   for (const url of ['/.hidden', '/missing.js']) expect((await server.get(url)).status).toBe(404);
 });
+
+it('sends a compressed script only to a browser that takes it', async () => {
+  const server = await startTestServer();
+  const bundle = `index-${'0a'.repeat(16)}.js`;
+  for (const name of [bundle, `${bundle}.br`]) writeFileSync(join(server.context.config.webDir, name), name);
+
+  expect(await server.get(`/${bundle}`, { headers: { 'accept-encoding': 'gzip, br' } })).toMatchObject({
+    body: `${bundle}.br`,
+    headers: { 'content-encoding': 'br', 'cache-control': expect.stringContaining('immutable') },
+  });
+  expect((await server.get(`/${bundle}`)).body).toBe(bundle);
+});
