@@ -28,7 +28,7 @@ export function VehiclesScreen(): ReactElement {
           {!rulebook && !loading && <Retry error={error} text={t.rulesMissing} onRetry={retry} />}
           {rulebook && !!error && <OfflineNote text={t.savedRules} />}
           {vehicles.map((vehicle) => (
-            <VehicleEntry key={vehicle.id} vehicle={vehicle} rulebook={rulebook} loading={loading} />
+            <VehicleEntry key={vehicle.id} vehicle={vehicle} loading={loading} />
           ))}
           <StatementLine />
           {vehicles.length < MAX_VEHICLES ? (

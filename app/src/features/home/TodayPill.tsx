@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TONE_ICONS } from '@/components/ui';
 import { useRulebook } from '@/hooks/useRulebook';
-import { useTodayHeadline } from '@/hooks/useTodayHeadline';
+import { useToday } from '@/hooks/useToday';
 import { useStrings } from '@/i18n';
 import { MapBanner } from './MapBanner';
 import { strings } from './strings';
@@ -13,7 +13,7 @@ export function TodayPill({ vehicleId }: { vehicleId: string | undefined }): Rea
   const t = useStrings(strings);
   const navigation = useNavigation();
   const { loading, retry } = useRulebook();
-  const headline = useTodayHeadline(vehicleId);
+  const headline = useToday(vehicleId)?.headline;
 
   if (!vehicleId) {
     return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '@/app/hooks';
 import { Button, ChoiceRow, Rows, Sheet } from '@/components/ui';
 import { selectVehicles, vehicleChosen } from '@/features/vehicles/vehiclesSlice';
-import { useTodayHeadline } from '@/hooks/useTodayHeadline';
+import { useToday } from '@/hooks/useToday';
 import { useStrings } from '@/i18n';
 import { strings } from './strings';
 
@@ -46,5 +46,5 @@ export function VehicleSheet({ visible, chosenId, onClose }: VehicleSheetProps):
 }
 
 function CarChoice({ car, ...choice }: { car: Vehicle; selected: boolean; onPress: () => void }): ReactElement {
-  return <ChoiceRow {...choice} title={car.plate} subtitle={useTodayHeadline(car.id)?.text} />;
+  return <ChoiceRow {...choice} title={car.plate} subtitle={useToday(car.id)?.headline.text} />;
 }

@@ -1,36 +1,29 @@
 import type { Vehicle } from '@bjnav/core/api';
-import type { Rulebook } from '@bjnav/core/rules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/app/hooks';
 import { Button, Pill, Placeholder, RoundButton, Row, Rows, Text } from '@/components/ui';
 import { PermitCard } from '@/features/permits/PermitCard';
-import { useNow } from '@/hooks/useNow';
-import { useLanguage, useStrings } from '@/i18n';
+import { useToday } from '@/hooks/useToday';
+import { useStrings } from '@/i18n';
 import { spacing, textIsLarge } from '@/theme';
 import { PlateBadge } from './PlateBadge';
 import { strings } from './strings';
-import { todayFor } from './today';
 import { TodayNotices } from './TodayNotices';
-import { selectTraits } from './traits';
 import { selectChosenVehicle, selectVehicles, vehicleChosen } from './vehiclesSlice';
 
 interface VehicleEntryProps {
   vehicle: Vehicle;
-  rulebook: Rulebook | null;
   loading: boolean;
 }
 
-export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps): ReactElement {
+export function VehicleEntry({ vehicle, loading }: VehicleEntryProps): ReactElement {
   const t = useStrings(strings);
-  const lang = useLanguage();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const nowMs = useNow();
   const { id: vehicleId, nonlocal } = vehicle;
-  const traits = useAppSelector((state) => selectTraits(state, vehicleId));
-  const today = rulebook && traits && todayFor(rulebook, traits, nowMs, lang);
+  const today = useToday(vehicleId);
   const inUse = useAppSelector((state) => selectChosenVehicle(state)?.id === vehicleId);
   const oneOfSeveral = useAppSelector((state) => selectVehicles(state).length > 1);
   const kinds = [nonlocal ? t.visitor : t.local, t.energies[vehicle.energy], ...(vehicle.truck ? [t.truck] : [])];
@@ -56,7 +49,7 @@ export function VehicleEntry({ vehicle, rulebook, loading }: VehicleEntryProps):
             />
           </View>
           {today && <TodayNotices today={today} />}
-          {!rulebook && loading && <Placeholder count={2} />}
+          {!today && loading && <Placeholder count={2} />}
         </View>
         {today?.tailDay && (
           <Row testID="tail-day" icon="calendar" title={today.tailDay.title} subtitle={today.tailDay.text} />

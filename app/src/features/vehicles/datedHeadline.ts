@@ -1,8 +1,8 @@
 import { formatDay } from '@bjnav/core/phrases';
 import type { Language } from '@bjnav/core/rules';
 import { beijingDate } from '@bjnav/core/time';
-import type { Today } from '@/features/vehicles/today';
-import { strings } from './strings';
+import type { Today } from './today';
+import { todayStrings } from './todayStrings';
 
 type Headline = Today['headline'];
 
@@ -10,5 +10,5 @@ type Headline = Today['headline'];
 export function datedHeadline(headline: Headline, rulesSavedMs: number, nowMs: number, lang: Language): Headline {
   const savedOn = beijingDate(rulesSavedMs);
   if (headline.tone !== 'clear' || savedOn === beijingDate(nowMs)) return headline;
-  return { tone: 'caution', text: strings[lang].byOldRules(formatDay(savedOn, lang)) };
+  return { tone: 'caution', text: todayStrings[lang].byOldRules(formatDay(savedOn, lang)) };
 }
