@@ -15,7 +15,10 @@ const id = z.string().regex(/^[a-z0-9-]{1,40}$/, 'Use up to 40 lower-case letter
 const clock = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Use HH:MM, from 00:00 to 24:00');
 const tails = z.array(z.int().min(0).max(9)).max(10);
 const dates = { from: z.iso.date(), to: z.iso.date() };
-const inOrder = z.refine<{ from: string; to: string }>(({ from, to }) => from <= to, '"from" is after "to"');
+const inOrder = z.refine<{ from: string; to: string }>(({ from, to }) => from <= to, {
+  error: '"from" is after "to"',
+  when: ({ issues }) => issues.length === 0,
+});
 const facts = z.array(z.enum(FACTS)).max(FACTS.length);
 
 // Objects are strict: a field that this code does not know might change what a rule means.
