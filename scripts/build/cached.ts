@@ -12,10 +12,20 @@ function filesUnder(path: string): string[] {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
-/** Runs `build` unless `outDir` was last built from the same `inputs`, which are paths from the root. */
-export async function buildIfStale(outDir: string, inputs: string[], build: () => Promise<unknown>): Promise<void> {
-  const hash = createHash('sha1');
-  for (const file of inputs.flatMap(filesUnder)) hash.update(file).update(readFileSync(join(ROOT, file)));
+interface Inputs {
+  /** From the root. */
+  paths: string[];
+  settings?: string;
+}
+
+/** Runs `build` unless `outDir` was last built from the same inputs. */
+export async function buildIfStale(
+  outDir: string,
+  { paths, settings = '' }: Inputs,
+  build: () => Promise<unknown>,
+): Promise<void> {
+  const hash = createHash('sha1').update(settings);
+  for (const file of paths.flatMap(filesUnder)) hash.update(file).update(readFileSync(join(ROOT, file)));
   const digest = hash.digest('hex');
   const stamp = join(outDir, '.built-from');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;

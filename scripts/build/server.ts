@@ -5,10 +5,11 @@ import { buildIfStale, ROOT } from './cached';
 
 export const BIN_DIR = join(ROOT, 'dist/bin');
 const ENTRY_DIR = join(ROOT, 'server/src/entries');
+const INPUTS = ['core/src', 'atlas/src', 'server/src', 'rules', 'package.json'];
 
 /** Bundles the workspaces into `dist/bin`, with one script for each file in `server/src/entries`. */
 export function buildServer(): Promise<void> {
-  return buildIfStale(BIN_DIR, ['core/src', 'atlas/src', 'server/src', 'rules', 'package.json'], async () => {
+  return buildIfStale(BIN_DIR, { paths: INPUTS }, async () => {
     const { build } = await import('esbuild');
     await build({
       entryPoints: readdirSync(ENTRY_DIR).map((name) => join(ENTRY_DIR, name)),

@@ -21,7 +21,7 @@ const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
 export function buildWeb(): Promise<void> {
   const webDir = process.env.BJNAV_WEB_DIR ?? join(ROOT, 'dist/web');
-  return buildIfStale(webDir, INPUTS, async () => {
+  return buildIfStale(webDir, { paths: INPUTS, settings: process.env.BJNAV_SENTRY_DSN }, async () => {
     console.error('Building the web app. The first time takes a minute or two.');
     mkdirSync(join(APP_DIR, '.expo'), { recursive: true });
     const staging = mkdtempSync(join(APP_DIR, '.expo/web-'));
