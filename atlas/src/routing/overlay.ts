@@ -21,7 +21,9 @@ export function buildOverlay({ onward, backward, cell, cellStart }: TurnGraph, t
   const costs = new Float32Array(ties.length);
   const start = new Int32Array(ties.length + 1);
   const treeAt = new Int32Array(ties.length);
-  const [other, cost, lastInside, stepBack]: number[][] = [[], [], [], []];
+  const [other, cost, lastInside]: number[][] = [[], [], []];
+  const trees = new Map<number, Int16Array>();
+  let treesLength = 0;
 
   for (let place = 0; place + 1 < cellStart.length; place++) {
     const [first, end] = [cellStart[place], cellStart[place + 1]];
@@ -45,18 +47,23 @@ export function buildOverlay({ onward, backward, cell, cellStart }: TurnGraph, t
         for (let state = first; state < end; state++)
           costs[state] = ties[state] & Tie.main && state !== entry ? FAR : 0;
         spreader.spread(costs, [entry]);
-        treeAt[entry] = stepBack.length - first;
-        for (let state = first; state < end; state++) stepBack.push(spreader.parent[state] - state);
+        treeAt[entry] = treesLength - first;
+        const tree = new Int16Array(end - first);
+        for (let state = first; state < end; state++) tree[state - first] = spreader.parent[state] - state;
+        trees.set(treesLength, tree);
+        treesLength += tree.length;
         exits.forEach(addShortcutTo);
       }
       start[entry + 1] = other.length;
     }
     costs.fill(0, first, end);
   }
+  const stepBack = new Int16Array(treesLength);
+  for (const [at, tree] of trees) stepBack.set(tree, at);
   return {
     ...twoWayArcs(start, other, cost),
     lastInside: new Int32Array(lastInside),
-    stepBack: new Int16Array(stepBack),
+    stepBack,
     treeAt,
   };
 }

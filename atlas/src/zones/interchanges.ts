@@ -29,6 +29,8 @@ export interface RingRoads {
   outline: LineIndex;
   on: Set<number>;
   inside: Set<number>;
+  /** Those inside that may reach the ring's outline. */
+  atOutline: number[];
   alongside: Set<number>;
 }
 
@@ -86,7 +88,7 @@ function crossingRoads(ring: RingRoads): Set<number> {
       .forEach(followInwards);
   };
   const isOutside = (edge: number): boolean => !inside.has(segmentOf(edge)) && !on.has(segmentOf(edge));
-  for (const segment of inside) {
+  for (const segment of ring.atOutline) {
     for (const edge of [2 * segment, 2 * segment + 1]) {
       if (edgesLeaving(roads, startNode(roads, edge)).some(isOutside)) followInwards(edge);
     }

@@ -19,8 +19,9 @@ export function ringParts(
   const offTheRing = (segments: number[]): Set<number> => new Set(segments.filter((segment) => !on.has(segment)));
   const inside = offTheRing(find.inside([outer.outline]));
   const alongside = offTheRing(find.alongside([outer.outline, inner.outline], SERVICE_ROAD_REACH_M));
+  const atOutline = [...find.near([outer.outline], SERVICE_ROAD_REACH_M)].filter((segment) => inside.has(segment));
 
-  const ring = { roads, outline: new LineIndex([outer.outline]), on, inside, alongside };
+  const ring = { roads, outline: new LineIndex([outer.outline]), on, inside, atOutline, alongside };
   const ramps = dedicatedRamps(ring);
   const isLink = (segment: number): boolean => (roads.flags[segment] & RoadFlag.link) !== 0;
   const service = [...alongside].filter((segment) => !(ramps.has(segment) && isLink(segment)));
