@@ -37,6 +37,8 @@ export const tileRoutes: FastifyPluginAsyncZod<TileOptions> = async (app, { memo
   const cache = await openDiskCache(cacheDir, MOST_CACHED);
   // One core is left to the routes.
   const pool = createTilePool(memory, clamp(availableParallelism() - 1, 1, MOST_THREADS));
+  // Without a listener, a worker that fails between two tiles would end the server.
+  pool.on('error', (err) => app.log.error({ err }, 'A tile worker failed'));
   app.addHook('onClose', () => pool.destroy());
 
   const render = createRenderQueue(async (order) => {
