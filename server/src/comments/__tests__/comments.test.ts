@@ -63,3 +63,10 @@ it('prints feedback for the operator, with nothing in it that could steer a term
     `2027-01-06T10:00:00+08:00  data  owner@example.com  ${pointId}\n    [2J摄像头已拆除\n    请更新数据`,
   );
 });
+
+it('stores feedback once when it is sent again after a lost answer', async () => {
+  const sent = { category: 'data', text: '这个摄像头已经拆除了。' };
+  const first = await me.ok('POST', '/feedback', sent);
+  expect(await me.ok('POST', '/feedback', sent)).toEqual(first);
+  expect((await me.ok('POST', '/feedback', { ...sent, pointId })).feedback.id).not.toBe(first.feedback.id);
+});
