@@ -28,7 +28,7 @@ function toManeuver(cue: Cue, index: number, lang: Language): Maneuver {
     type: cue.type,
     lat: cue.at.lat,
     lng: cue.at.lng,
-    distanceFromStartM: cue.alongM,
+    distanceFromStartM: Math.round(cue.alongM),
     instruction: lang === 'zh' ? spoken : english(cue),
     spoken,
     spokenShort: shortMandarin(cue),

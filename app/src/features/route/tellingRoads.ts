@@ -5,6 +5,7 @@ export function tellingRoads(routes: readonly Pick<Route, 'via'>[]): string[][] 
   const named: string[][] = [];
   const sharing = (road: string): number =>
     routes.filter(({ via }) => via.includes(road)).length + (named.flat().includes(road) ? routes.length : 0);
-  for (const { via } of routes) named.push([...via].sort((a, b) => sharing(a) - sharing(b)).slice(0, 1));
+  const leastChoiceFirst = [...routes.entries()].sort(([, a], [, b]) => a.via.length - b.via.length);
+  for (const [i, { via }] of leastChoiceFirst) named[i] = [...via].sort((a, b) => sharing(a) - sharing(b)).slice(0, 1);
   return named;
 }
