@@ -7,5 +7,6 @@ export * from './judge';
 export * from './points';
 export * from './readRulebook';
 export * from './rulebook';
+export * from './spans';
 export * from './vehicle';
 export * from './zones';

@@ -1,5 +1,6 @@
 import type { Route } from '@bjnav/core/api';
 import { formatDistance, formatDuration, verdictWords } from '@bjnav/core/phrases';
+import { joinedSpans, lengthOf } from '@bjnav/core/rules';
 import { HOUR_MS } from '@bjnav/core/time';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -8,7 +9,6 @@ import { useNow } from '@/hooks/useNow';
 import { useLanguage, useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
 import { countText } from './routeItems';
-import { joinedSpans, lengthOf } from './routeScene';
 import { strings } from './strings';
 import { tellingRoads } from './tellingRoads';
 

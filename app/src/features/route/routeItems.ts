@@ -3,6 +3,7 @@ import { formatDay, formatDistance, formatMoment, ruleHours, weekdayName } from 
 import {
   encounters,
   type Language,
+  lengthOf,
   matchesKinds,
   type Rule,
   type Rulebook,
@@ -16,7 +17,6 @@ import type { IconName } from '@/components/ui';
 import { findRule, POINT_ICONS, pointWords } from '@/features/points/pointWords';
 import type { Tone } from '@/theme';
 import { tripOf } from './rejudge';
-import { lengthOf } from './routeScene';
 import { strings } from './strings';
 
 /** A zone or a point along a route, in words. */

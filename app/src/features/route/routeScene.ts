@@ -8,7 +8,7 @@ import {
   sliceLine,
   type Vertex,
 } from '@bjnav/core/geo';
-import type { Span } from '@bjnav/core/rules';
+import { joinedSpans, type Span } from '@bjnav/core/rules';
 import type { SceneCamera, SceneLine, SceneMarker } from '@/features/mapView/scene';
 import type { RouteItem } from './routeItems';
 
@@ -35,19 +35,6 @@ export function routeLines(routes: readonly Route[], chosen: Route, items: reado
     ),
   ];
 }
-
-/** Rules overlap, and dashes drawn over each other would fill in. */
-export function joinedSpans(spans: readonly Span[]): Span[] {
-  const result: Span[] = [];
-  for (const { fromM, toM } of [...spans].sort((a, b) => a.fromM - b.fromM)) {
-    const last = result.at(-1);
-    if (last && fromM <= last.toM) last.toM = Math.max(last.toM, toM);
-    else if (toM > fromM) result.push({ fromM, toM });
-  }
-  return result;
-}
-
-export const lengthOf = (spans: readonly Span[]): number => spans.reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
 
 /** A marker for each listed point, and one where the route drives into a closed zone. */
 export function routeMarkers(route: Route, items: readonly RouteItem[], shownId: string | undefined): SceneMarker[] {

@@ -12,10 +12,9 @@ import {
   type Vertex,
 } from '@bjnav/core/geo';
 import { type GuidanceView, isCertainBan } from '@bjnav/core/guidance';
-import type { Encounter, Language } from '@bjnav/core/rules';
+import { type Encounter, joinedSpans, type Language } from '@bjnav/core/rules';
 import type { SceneCamera, SceneLine, SceneMarker, SceneSign } from '@/features/mapView/scene';
 import { pointWords } from '@/features/points/pointWords';
-import { joinedSpans } from '@/features/route/routeScene';
 
 /** `free` is after the driver has moved the map by hand. */
 export type Framing = { mode: 'follow' | 'free' } | { mode: 'overview'; askedAtMs: number };

@@ -9,7 +9,7 @@ import {
   verdictWords,
   weekdayName,
 } from '@bjnav/core/phrases';
-import type { Language, VehicleTraits } from '@bjnav/core/rules';
+import { joinedSpans, type Language, lengthOf, type VehicleTraits } from '@bjnav/core/rules';
 import { beijingClock, beijingDate, weekdayOf } from '@bjnav/core/time';
 import { WORDS } from './words';
 
@@ -55,9 +55,11 @@ function optionLines(route: Route, index: number, { lang, nowMs }: Asker): strin
   const words = WORDS[lang];
   const { label, sentence } = verdictWords(route, lang, nowMs);
   const via = route.via.length > 0 ? [`${words.via} ${route.via.join(', ')}`] : [];
+  const bannedM = lengthOf(joinedSpans(route.violations));
+  const banned = bannedM > 0 ? [words.banned(formatDistance(bannedM, lang))] : [];
   const rules = brokenRules(route, lang, nowMs);
   return [
-    [`${words.route} ${index + 1}: ${label}`, drive(route, lang), ...via].join(SEPARATOR),
+    [`${words.route} ${index + 1}: ${label}`, drive(route, lang), ...banned, ...via].join(SEPARATOR),
     // The sentence names one rule in full.
     ...indented([sentence, ...(rules.length > 1 ? rules.map((rule) => `- ${rule}`) : [])]),
   ];
