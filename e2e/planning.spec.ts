@@ -61,7 +61,7 @@ test('a Hebei car sees the rules it breaks from 望京SOHO to 北京南站, and 
   await page.getByTestId('save-permit').click();
   await expect(verdict).toContainText(/Non-local tail-number restriction[^;]*$/);
   await page.getByRole('button', { name: 'Leave at 20:00' }).click();
-  await expect(verdict).toContainText('In this simulation on the sample map, no known rule is broken');
+  await expect(verdict).toContainText('A simulation on the sample map. No known rule is broken');
 });
 
 test.describe('with location', () => {

@@ -51,11 +51,12 @@ export function verdictWords(route: JudgedRoute, lang: Language, nowMs: number):
   const { simulation, closeCall } = route;
   const standing = standingOf(route, lang);
   const label = words.labels[standing];
-  const text = (simulation ? words.simulation[simulation] : '') + finding(route, standing, lang, nowMs);
+  const preface = simulation ? words.simulation[simulation] : '';
+  const text = finding(route, standing, lang, nowMs);
   const deadline = closeCall ? deadlineSentence(route, closeCall, lang, nowMs) : '';
   return {
     tone: standing === 'restricted' || (standing === 'clear' && !simulation) ? standing : 'caution',
     label: simulation ? words.simulatedLabel(standing === 'clear' ? null : label) : label,
-    sentence: (text[0].toUpperCase() + text.slice(1) + words.fullStop + deadline).trimEnd(),
+    sentence: (preface + text[0].toUpperCase() + text.slice(1) + words.fullStop + deadline).trimEnd(),
   };
 }
