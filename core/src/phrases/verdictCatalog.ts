@@ -73,6 +73,7 @@ const zh: VerdictCatalog = {
   onlyAsEstimated: '临近限行时段',
   closeCall: {
     leaveBy: (boundary, deadline, spare) => `请在 ${deadline} 前驶离${boundary}区域，预计只富余${zhMinutes(spare)}。`,
+    arriveBy: (_boundary, deadline, spare) => `请在 ${deadline} 限行开始前到达，预计只富余${zhMinutes(spare)}。`,
     enterAfter: (boundary, deadline, spare) =>
       `请勿在 ${deadline} 前驶入${boundary}区域，预计解禁后${zhMinutes(spare)}到达。`,
   },
@@ -127,6 +128,8 @@ const en: VerdictCatalog = {
   closeCall: {
     leaveBy: (boundary, deadline, spare) =>
       `Be outside ${boundary} by ${deadline}; you have ${enMinutes(spare)} to spare.`,
+    arriveBy: (_boundary, deadline, spare) =>
+      `Arrive before the ban starts at ${deadline}; you have ${enMinutes(spare)} to spare.`,
     enterAfter: (boundary, deadline, spare) =>
       `Stay outside ${boundary} until ${deadline}; you are due there ${enMinutes(spare)} later.`,
   },

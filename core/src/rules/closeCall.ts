@@ -6,10 +6,13 @@ import { passingMs, type Trip } from './judge';
 export const FASTEST_PACE = 0.7;
 export const SLOWEST_PACE = 1.5;
 
+/** Stretches are in whole metres, and a timeline is not. */
+const ROUNDING_M = 2;
+
 export const closeCallSchema = z.object({
   ruleId: z.string(),
-  /** `leaveBy`: be out of the zone by the deadline. `enterAfter`: do not reach it before then. */
-  kind: z.enum(['leaveBy', 'enterAfter']),
+  /** Be out of the zone by the deadline, be at a destination inside it by then, or do not reach it before then. */
+  kind: z.enum(['leaveBy', 'arriveBy', 'enterAfter']),
   deadline: z.string(),
   spareS: z.number(),
 });
@@ -18,6 +21,7 @@ export type CloseCall = z.infer<typeof closeCallSchema>;
 /** The tightest ban that the trip misses as estimated but would meet at another likely pace. */
 export function findCloseCall({ stretches, schedule, timeline }: Trip): CloseCall | null {
   const atPace = (atMs: number, pace: number): number => timeline.departMs + (atMs - timeline.departMs) * pace;
+  const endM = timeline.alongM[timeline.alongM.length - 1] - ROUNDING_M;
   const calls: CloseCall[] = [];
   for (const { ruleId, zoneId, periods } of schedule.closures.filter(({ kind }) => kind === 'ban')) {
     const note = (kind: CloseCall['kind'], deadlineMs: number, estimateMs: number): void => {
@@ -27,8 +31,9 @@ export function findCloseCall({ stretches, schedule, timeline }: Trip): CloseCal
     for (const stretch of stretches.filter((candidate) => candidate.zoneId === zoneId)) {
       const reachMs = passingMs(timeline, stretch.fromM);
       const passMs = passingMs(timeline, stretch.toM);
+      const finish = stretch.toM < endM ? 'leaveBy' : 'arriveBy';
       for (const { fromMs, toMs } of periods) {
-        if (passMs < fromMs && atPace(passMs, SLOWEST_PACE) >= fromMs) note('leaveBy', fromMs, passMs);
+        if (passMs < fromMs && atPace(passMs, SLOWEST_PACE) >= fromMs) note(finish, fromMs, passMs);
         if (reachMs >= toMs && atPace(reachMs, FASTEST_PACE) < toMs) note('enterAfter', toMs, reachMs);
       }
     }

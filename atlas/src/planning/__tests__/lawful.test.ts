@@ -102,15 +102,16 @@ describe('with no lawful route', () => {
 });
 
 describe('a close call', () => {
-  it('gives the deadline for being out, when half as long again would miss it', () => {
+  it('gives the deadline for arriving or being out, when half as long again would miss it', () => {
     const { closeCall, verdict, durationS } = town.best('p', 'q', tailDay('06:45'));
     expect(verdict).toBe('clear');
     expect(closeCall).toEqual({
       ruleId: 'tail-local',
-      kind: 'leaveBy',
+      kind: 'arriveBy',
       deadline: when('07:00'),
       spareS: 900 - durationS,
     });
+    expect(town.best('p', 'd', tailDay('06:35')).closeCall).toMatchObject({ kind: 'leaveBy', deadline: when('07:00') });
     expect(town.best('p', 'q', tailDay('06:30')).closeCall).toBeNull();
   });
 

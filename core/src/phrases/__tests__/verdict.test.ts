@@ -83,7 +83,11 @@ test.each([
 });
 
 test('a close call gives its deadline', () => {
-  const beforeBan = judged(LOCAL, '2027-01-06T06:34', ['inside-ring5']);
+  const endingInside = judged(LOCAL, '2027-01-06T06:34', ['inside-ring5']);
+  expect(english(endingInside).sentence).toContain(
+    'Arrive before the ban starts at 07:00; you have 6 minutes to spare.',
+  );
+  const beforeBan = { ...endingInside, closeCall: { ...endingInside.closeCall!, kind: 'leaveBy' as const } };
   expect(english(beforeBan).sentence).toContain('Be outside the 5th Ring by 07:00; you have 6 minutes to spare.');
   expect(chinese(beforeBan)).toContain('请在 07:00 前驶离五环内区域，预计只富余 6 分钟。');
   expect(english(judged(LOCAL, '2027-01-06T19:51', ['inside-ring5'])).sentence).toContain(
@@ -125,7 +129,7 @@ test('the clear tone and wording appear only when nothing stands against them', 
     doubts: some(fc.constantFrom(...doubtSchema.options)),
     closeCall: fc.record({
       ruleId,
-      kind: fc.constantFrom('leaveBy', 'enterAfter'),
+      kind: fc.constantFrom('leaveBy', 'arriveBy', 'enterAfter'),
       deadline: fc.constant('2027-01-07T07:00:00+08:00'),
       spareS: fc.nat(900),
     }),
