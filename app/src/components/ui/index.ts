@@ -4,6 +4,7 @@ export * from './DateField';
 export * from './Empty';
 export * from './Field';
 export * from './FormField';
+export { GlanceText } from './GlanceText';
 export * from './Icon';
 export * from './Labelled';
 export * from './Note';

@@ -1,7 +1,7 @@
 import type { MapStamp } from '@bjnav/core/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { GlanceText } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useStrings } from '@/i18n';
 import { corners, makeStyles, spacing } from '@/theme';
@@ -16,13 +16,13 @@ export function MapCredit({ maps, insets }: { maps: MapStamp[]; insets: Insets }
   return (
     <View style={[styles.corner, { left: insets.left, right: insets.right, bottom: insets.bottom }]}>
       {note && (
-        <Text testID="map-note" variant="fine" medium color="caution" style={[styles.tag, styles.note]}>
+        <GlanceText testID="map-note" variant="fine" medium color="caution" style={[styles.tag, styles.note]}>
           {note}
-        </Text>
+        </GlanceText>
       )}
-      <Text testID="map-credit" variant="fine" color="soft" style={styles.tag}>
+      <GlanceText testID="map-credit" variant="fine" color="soft" style={styles.tag}>
         {t.credit}
-      </Text>
+      </GlanceText>
     </View>
   );
 }

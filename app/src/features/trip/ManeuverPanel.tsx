@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text } from '@/components/ui';
+import { GlanceText, Icon, Text } from '@/components/ui';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useLanguage, useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing, useColors } from '@/theme';
-import { GlanceText } from './GlanceText';
 import type { Headline } from './headline';
 import { ManeuverArrow } from './ManeuverArrow';
 import { strings } from './strings';

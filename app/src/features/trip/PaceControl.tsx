@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '@/components/ui';
+import { GlanceText, Tappable } from '@/components/ui';
 import { useStrings } from '@/i18n';
 import { corners, makeStyles, sizes, spacing } from '@/theme';
-import { GlanceText } from './GlanceText';
 import { strings } from './strings';
 
 const PACES = [1, 4, 20];

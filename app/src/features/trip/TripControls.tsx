@@ -1,13 +1,12 @@
 import type { Carriageway } from '@bjnav/core/guidance';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName, Tappable } from '@/components/ui';
+import { GlanceText, Icon, type IconName, Tappable } from '@/components/ui';
 import { VoiceSheet } from '@/features/voice/VoiceSheet';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useVoiceStatus } from '@/hooks/useVoiceStatus';
 import { useStrings } from '@/i18n';
 import { corners, floating, makeStyles, sizes, spacing, strokes, useColors } from '@/theme';
-import { GlanceText } from './GlanceText';
 import { strings } from './strings';
 import type { Framing } from './tripScene';
 import { type ActiveTrip, canReplan } from './tripSlice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from '@/components/ui';
 import { GLANCE_TEXT_GROWTH } from '@/theme';
+import { Text, type TextProps } from './Text';
 
-/** Text that is large already. It follows the system's size only so far, or the panels would cover the road. */
+/** Text over the map. It follows the system's size only so far, or it would cover the road. */
 export function GlanceText(props: TextProps): ReactElement {
   return <Text {...props} maxFontSizeMultiplier={GLANCE_TEXT_GROWTH} />;
 }

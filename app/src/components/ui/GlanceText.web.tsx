@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
-import { Text, type TextProps } from '@/components/ui';
 import { GLANCE_TEXT_GROWTH, textScale } from '@/theme';
+import { Text, type TextProps } from './Text';
 
 const limit = { zoom: Math.min(1, GLANCE_TEXT_GROWTH / textScale()) } as TextStyle;
 
