@@ -72,7 +72,7 @@ test.describe('with location', () => {
     await choose(page, 'map-search', '清华');
     await expect(page.getByTestId('route-start')).toHaveText('My location');
     await expect(page.getByTestId('route-option').first()).toContainText(/\d+ min.*\d km/);
-    await expect(page.getByTestId('route-verdict')).toContainText('no car is chosen');
+    await expect(page.getByTestId('route-verdict')).toContainText('No car is chosen');
     await expect(page.getByTestId('remedy-addVehicle')).toBeVisible();
   });
 
