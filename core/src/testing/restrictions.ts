@@ -34,26 +34,30 @@ export function withBan(
   };
 }
 
+/** An operator's point that binds everyone at all hours, unless `parts` says otherwise. */
+export const restrictionPoint = (id: string, parts: Partial<RestrictionPoint>): RestrictionPoint => ({
+  ...CENTRAL_BEIJING,
+  id,
+  kind: 'restriction',
+  title: id,
+  rule: '',
+  titleEn: null,
+  ruleEn: null,
+  activeHours: null,
+  appliesTo: [],
+  validFrom: '2026-01-01',
+  validTo: null,
+  updatedAt: beijingIso(DEPART_MS),
+  source: 'operator',
+  ruleId: null,
+  direction: null,
+  ...parts,
+});
+
 type PointSketch = Pick<RestrictionPoint, 'kind' | 'title'> & Pick<RoutePoint, 'alongM'> & Partial<RoutePoint>;
 
 export const routePoint = ({ kind, title, ...rest }: PointSketch): RoutePoint => ({
-  point: {
-    ...CENTRAL_BEIJING,
-    id: title,
-    kind,
-    title,
-    rule: title,
-    titleEn: null,
-    ruleEn: null,
-    activeHours: null,
-    appliesTo: [],
-    validFrom: '2027-01-01',
-    validTo: null,
-    updatedAt: beijingIso(DEPART_MS),
-    source: 'operator',
-    ruleId: null,
-    direction: null,
-  },
+  point: restrictionPoint(title, { kind, rule: title }),
   gapM: 5,
   passAt: beijingIso(DEPART_MS),
   facesCar: true,

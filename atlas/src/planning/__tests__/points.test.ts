@@ -1,26 +1,11 @@
 import type { RestrictionPoint } from '@bjnav/core/api';
 import { type LatLng, moveBy } from '@bjnav/core/geo';
+import { restrictionPoint } from '@bjnav/core/testing';
 import { describe, expect, it } from 'vitest';
-import { CITY, local, localOnTailDay, permit, SUBURB, visitor, when, zoned } from './support';
+import { CITY, local, localOnTailDay, permit, SUBURB, visitor, zoned } from './support';
 
-const point = (id: string, at: LatLng, terms: Partial<RestrictionPoint> = {}): RestrictionPoint => ({
-  id,
-  ...at,
-  kind: 'restriction',
-  title: id,
-  rule: '',
-  titleEn: null,
-  ruleEn: null,
-  activeHours: null,
-  appliesTo: [],
-  validFrom: '2026-01-01',
-  validTo: null,
-  updatedAt: when('00:00'),
-  source: 'operator',
-  ruleId: null,
-  direction: null,
-  ...terms,
-});
+const point = (id: string, at: LatLng, terms: Partial<RestrictionPoint> = {}) =>
+  restrictionPoint(id, { ...at, ...terms });
 
 describe('points along a route', () => {
   // Each half is 5 km and takes about ten minutes.

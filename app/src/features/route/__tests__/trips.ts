@@ -7,7 +7,7 @@ import {
   standingDoubts,
   type VehicleTraits,
 } from '@bjnav/core/rules';
-import { at, drawnRoute } from '@bjnav/core/testing';
+import { at, drawnRoute, restrictionPoint } from '@bjnav/core/testing';
 import { beijingInstant, beijingIso, DAY_MS } from '@bjnav/core/time';
 import rules from '../../../../../rules/beijing.json';
 
@@ -56,21 +56,5 @@ export const replyOf = (routes: Route[], parts: Partial<RouteReply> = {}): Route
   ...parts,
 });
 
-export const point = (id: string, parts: Partial<RestrictionPoint> = {}): RestrictionPoint => ({
-  ...START,
-  id,
-  kind: 'restriction',
-  title: id,
-  rule: '',
-  titleEn: null,
-  ruleEn: null,
-  activeHours: null,
-  appliesTo: [],
-  validFrom: '2026-01-01',
-  validTo: null,
-  updatedAt: '2026-01-01T00:00:00Z',
-  source: 'operator',
-  ruleId: null,
-  direction: null,
-  ...parts,
-});
+export const point = (id: string, parts: Partial<RestrictionPoint> = {}) =>
+  restrictionPoint(id, { ...START, ...parts });
