@@ -23,6 +23,12 @@ async function choose(page: Page, field: 'map-search' | 'route-start' | 'route-e
   await page.getByTestId('search-result').first().click();
 }
 
+/** The sheet grows to fit a reply just after showing it, and a click aimed before then misses. */
+async function takeRemedy(page: Page, name: string | RegExp) {
+  await expect(page.getByTestId('route-option').first()).toBeInViewport({ ratio: 0.9 });
+  await page.getByRole('button', { name }).click();
+}
+
 async function routeAfter(page: Page, action: () => Promise<void>): Promise<Route> {
   const [reply] = await Promise.all([page.waitForResponse(/\/route\?/), action()]);
   return (await reply.json()).routes[0];
@@ -57,10 +63,10 @@ test('a Hebei car sees the rules it breaks from 望京SOHO to 北京南站, and 
   await expect(page.getByTestId('route-spot')).toContainText('09:00-17:00');
   await page.getByRole('button', { name: 'Whole route' }).click();
 
-  await page.getByRole('button', { name: /Record an inner permit.*not enough/ }).click();
+  await takeRemedy(page, /Record an inner permit.*not enough/);
   await page.getByTestId('save-permit').click();
   await expect(verdict).toContainText(/Non-local tail-number restriction[^;]*$/);
-  await page.getByRole('button', { name: 'Leave at 20:00' }).click();
+  await takeRemedy(page, 'Leave at 20:00');
   await expect(verdict).toContainText('A simulation on the sample map. No known rule is broken');
 });
 
